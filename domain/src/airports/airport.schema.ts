@@ -1,0 +1,18 @@
+import { z } from "zod";
+
+export const airportCodeSchema = z
+	.string("Enter an airport.")
+	.trim()
+	.toUpperCase()
+	.min(1, "Enter an airport.")
+	.regex(/^[A-Z0-9]{3,4}$/, "An airport code has 3 or 4 letters or digits.");
+
+export const airportSchema = z.object({
+	icao: z.string(),
+	iata: z.string().nullable(),
+	name: z.string(),
+	/** `name` without generic words such as "International Airport". */
+	shortName: z.string(),
+	tz: z.string(),
+});
+export type Airport = z.infer<typeof airportSchema>;
