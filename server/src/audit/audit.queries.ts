@@ -1,0 +1,39 @@
+import type { AuditEntry } from "@crewlark/domain/audit/audit.schema";
+import { sql } from "kysely";
+import { z } from "zod";
+import { buildPageQuery, decodeCursor, joinConditions } from "../database/pagination";
+import type { RouteRequest } from "../http/router";
+
+export const sequenceCursorSchema = z.tuple([z.int()]);
+
+/** The arguments of `json_build_object` for an `AuditEntry`, from a row of `audit_entries as entry`. */
+export const AUDIT_ENTRY_FIELDS = sql`
+	'id', entry.id,
+	'actorId', entry.actor_id,
+	'actorName', (select name from users where id = entry.actor_id),
+	'action', entry.action,
+	'entity', entry.entity,
+	'entityId', entry.entity_id,
+	'at', app.format_instant(entry.at),
+	'tripId', entry.trip_id,
+	'tripCode', (select code from trips where id = entry.trip_id),
+	'subjectName', case entry.entity
+		when 'aircraft' then (select registration from aircraft where id = entry.entity_id)
+		when 'user' then (select name from users where id = entry.entity_id)
+		else (select name from users where id = entry.subject_user_id) end`;
+
+export function buildAuditListQuery({ entity, actorId, cursor, limit }: RouteRequest<"listAuditEntries">["query"]) {
+	const sortKey = decodeCursor(cursor, sequenceCursorSchema);
+	return buildPageQuery<AuditEntry>(
+		sql`
+			select json_build_object(${AUDIT_ENTRY_FIELDS}) as item, json_build_array(entry.seq) as sort_key
+			from audit_entries as entry
+			where ${joinConditions([
+				entity && sql`entry.entity = ${entity}`,
+				actorId && sql`entry.actor_id = ${actorId}`,
+				sortKey && sql`entry.seq < ${sortKey[0]}`,
+			])}
+			order by entry.seq desc`,
+		limit,
+	);
+}

@@ -1,0 +1,29 @@
+import { expect, test } from "vitest";
+import { parseSettings } from "./settings";
+
+const VALID_ENVIRONMENT = {
+	DATABASE_URL: "postgres://localhost/crewlark",
+	SMTP_URL: "smtp://localhost:1025",
+	MAIL_FROM: "Crewlark <ops@example.com>",
+	AUTH_SECRET: "x".repeat(32),
+};
+
+test.each(Object.keys(VALID_ENVIRONMENT))("a missing %s is named", (name) => {
+	expect(() => parseSettings({ ...VALID_ENVIRONMENT, [name]: "" })).toThrow(`${name} is required`);
+});
+
+test.each([
+	["AUTH_SECRET", "short"],
+	["SMTP_URL", "http://localhost"],
+	["DATABASE_URL", "mysql://localhost"],
+	["MAIL_FROM", "Crewlark"],
+	["PORT", "eighty"],
+	["PUBLIC_URL", "crewlark"],
+	["TRUST_PROXY", "sometimes"],
+])("an invalid %s is named", (name, value) => {
+	expect(() => parseSettings({ ...VALID_ENVIRONMENT, [name]: value })).toThrow(new RegExp(`^${name} must`));
+});
+
+test("optional settings default to loopback without a trusted proxy", () => {
+	expect(parseSettings(VALID_ENVIRONMENT)).toMatchObject({ HOST: "127.0.0.1", PORT: 3000, TRUST_PROXY: false });
+});

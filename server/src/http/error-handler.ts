@@ -1,0 +1,50 @@
+import {
+	ApiError,
+	collectFieldErrors,
+	createForbiddenError,
+	createValidationError,
+} from "@crewlark/domain/api/api-error";
+import type { FastifyError, FastifyInstance, FastifyReply } from "fastify";
+import { ZodError } from "zod";
+import type { ServerContext } from "../core/server-context";
+import { isDatabaseUnavailable, isInsufficientPrivilege } from "../database/database-errors";
+import { recordError } from "../diagnostics/record-error";
+
+export function createRateLimitError(): ApiError {
+	return new ApiError("rate_limited", "Too many requests. Wait a minute and try again.");
+}
+
+export function createMalformedRequestError(): ApiError {
+	return new ApiError("invalid_input", "The request could not be read. Send a valid URL and a JSON body.");
+}
+
+/** Maps any thrown value to its response. An unexpected error is recorded and its details are not sent. */
+export function toApiError(context: ServerContext, error: unknown): ApiError {
+	if (error instanceof ApiError) return error;
+	if (error instanceof ZodError) return createValidationError(collectFieldErrors(error));
+	if (isDatabaseUnavailable(error)) {
+		return new ApiError("unavailable", "Crewlark is briefly unavailable. Try again in a moment.");
+	}
+
+	const statusCode = (error as Partial<FastifyError> | undefined)?.statusCode ?? 500;
+	if (statusCode === 413) {
+		return new ApiError("too_large", `The request is larger than ${context.limits.requestBodyBytes / 1024} KB.`);
+	}
+	if (statusCode < 500) return createMalformedRequestError();
+
+	void recordError(context, "server", error);
+	return isInsufficientPrivilege(error)
+		? createForbiddenError()
+		: new ApiError("internal", "Something went wrong on the server. Try again.");
+}
+
+export function sendApiError(reply: FastifyReply, error: ApiError): void {
+	void reply.code(error.status).send(error.toResponse());
+}
+
+export function registerErrorHandlers(app: FastifyInstance, context: ServerContext): void {
+	app.setErrorHandler((error, _request, reply) => sendApiError(reply, toApiError(context, error)));
+	app.setNotFoundHandler((_request, reply) =>
+		sendApiError(reply, new ApiError("not_found", "There is nothing at this address.")),
+	);
+}

@@ -1,0 +1,40 @@
+import { createTransport } from "nodemailer";
+import type { Settings } from "../core/settings";
+
+const LOOPBACK_HOST_PATTERN = /^(localhost|127(\.\d+){3}|::1)$/i;
+
+export interface Mail {
+	to: string;
+	subject: string;
+	/** Plain text. Mail has no HTML part, so user-entered text needs no escaping. */
+	text: string;
+}
+
+export interface Mailer {
+	sendMail(mail: Mail): Promise<void>;
+}
+
+export function createMailer(
+	{ SMTP_URL, MAIL_FROM }: Pick<Settings, "SMTP_URL" | "MAIL_FROM">,
+	timeoutMs: number,
+): Mailer {
+	// The URL is not passed to nodemailer, because its query string could then switch TLS off.
+	const url = new URL(SMTP_URL);
+	const host = url.hostname.replace(/^\[|\]$/g, "");
+	const transport = createTransport({
+		host,
+		port: url.port ? Number(url.port) : undefined,
+		secure: url.protocol === "smtps:",
+		requireTLS: !LOOPBACK_HOST_PATTERN.test(host),
+		ignoreTLS: LOOPBACK_HOST_PATTERN.test(host),
+		auth: url.username ? { user: decodeURIComponent(url.username), pass: decodeURIComponent(url.password) } : undefined,
+		connectionTimeout: timeoutMs,
+		greetingTimeout: timeoutMs,
+		socketTimeout: timeoutMs,
+	});
+	return {
+		async sendMail(mail) {
+			await transport.sendMail({ ...mail, from: MAIL_FROM });
+		},
+	};
+}

@@ -1,0 +1,58 @@
+import { SOCKET_PATH } from "@crewlark/domain/realtime/frames";
+import { ROLES } from "@crewlark/domain/users/user.schema";
+import type { Feature } from "../core/feature";
+import { registerSweepJob } from "../core/sweep-job";
+import { closeInvalidConnections } from "./check-sessions";
+import { type AddressedEvent, CHANGE_CHANNEL, SESSION_CHANNEL } from "./publish-events";
+import { receiveFrames } from "./receive-frames";
+import type { Connection } from "./socket-registry";
+
+export const registerRealtime: Feature = ({ app, router, context }) => {
+	const { sockets, listener, limits, clock } = context;
+
+	/** A connection whose session cannot be checked is terminated; its client reconnects. */
+	async function checkSessions(connections: Connection[]): Promise<void> {
+		try {
+			await closeInvalidConnections(context, connections);
+		} catch {
+			for (const { socket } of connections) socket.terminate();
+		}
+	}
+
+	async function resynchronize(connections: Connection[]): Promise<void> {
+		await checkSessions(connections);
+		sockets.sendFrame(connections, { type: "ready", data: { serverTime: clock.now().toISOString() } });
+	}
+
+	listener.subscribe<AddressedEvent>(CHANGE_CHANNEL, ({ event, audience }) =>
+		sockets.sendFrame(sockets.listConnections(audience), event),
+	);
+	listener.subscribe<string>(
+		SESSION_CHANNEL,
+		(userId) => void checkSessions(sockets.listConnections({ userIds: [userId] })),
+	);
+	listener.onReconnect(() => void resynchronize(sockets.listConnections({ roles: ROLES })));
+
+	sockets.setFrameHandler("ping", (connection) => sockets.sendFrame([connection], { type: "pong", data: {} }));
+
+	registerSweepJob(app, context, {
+		intervalMs: limits.sessionCheckIntervalMs,
+		async processBatch() {
+			await closeInvalidConnections(context, sockets.listConnections({ roles: ROLES }));
+			return false;
+		},
+	});
+
+	app.get(
+		SOCKET_PATH,
+		{ websocket: true, schema: { hide: true }, onRequest: router.createAccessHook(ROLES) },
+		(socket, request) => {
+			const connection = { socket, caller: request.caller };
+			sockets.addConnection(connection);
+			socket.on("close", () => sockets.removeConnection(connection));
+			receiveFrames(context, connection);
+			// The session is checked again because it may have ended between the handshake and addConnection.
+			void resynchronize([connection]);
+		},
+	);
+};

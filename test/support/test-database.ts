@@ -1,0 +1,63 @@
+import { randomBytes } from "node:crypto";
+import { withOwnerConnection } from "@crewlark/server/database/owner-connection";
+import { migrateDatabase } from "@crewlark/server/database/migrations";
+import pg from "pg";
+import { getMaintenanceUrl, replaceDatabaseName } from "../../dev/server/database-url";
+
+/** Names the migrated database that the global setup created. */
+export const TEMPLATE_VARIABLE = "CREWLARK_TEMPLATE_DATABASE";
+
+export type TestDatabase = Awaited<ReturnType<typeof createEmptyDatabase>>;
+
+export function runMaintenanceQuery(text: string) {
+	return withOwnerConnection(getMaintenanceUrl(), (client) => client.query(text));
+}
+
+export async function createEmptyDatabase(templateName = "template0") {
+	const name = `crewlark_test_${randomBytes(6).toString("hex")}`;
+	const url = replaceDatabaseName(getMaintenanceUrl(), name);
+	await runMaintenanceQuery(`create database ${name} template ${templateName}`);
+	const pool = new pg.Pool({ connectionString: url, max: 3, application_name: "crewlark_test_owner" });
+	// Fault tests and `drop` terminate idle connections.
+	pool.on("error", () => undefined);
+
+	return {
+		name,
+		url,
+
+		/** Runs `text` as the database owner, who bypasses row-level security. Resolves to the rows. */
+		async query(text: string, values?: unknown[]) {
+			return (await pool.query(text, values)).rows;
+		},
+
+		/** Runs `text` as `crewlark_app` with `userId` as the caller (null: no caller), then rolls back. */
+		async queryAsUser(userId: string | null, text: string, values?: unknown[]) {
+			const client = await pool.connect();
+			try {
+				await client.query("begin; set local role crewlark_app");
+				await client.query("select app.set_caller($1)", [userId]);
+				return await client.query(text, values);
+			} finally {
+				await client.query("rollback");
+				client.release();
+			}
+		},
+
+		async drop() {
+			await pool.end();
+			await runMaintenanceQuery(`drop database ${name} with (force)`);
+		},
+	};
+}
+
+export async function createMigratedDatabase(): Promise<TestDatabase> {
+	const templateName = process.env[TEMPLATE_VARIABLE];
+	const database = await createEmptyDatabase(templateName);
+	try {
+		if (!templateName) await migrateDatabase(database.url);
+		return database;
+	} catch (error) {
+		await database.drop();
+		throw error;
+	}
+}
