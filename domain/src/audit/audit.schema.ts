@@ -38,6 +38,7 @@ export const auditActionSchema = z.enum([
 	"user.deleted",
 	"user.signed_in",
 	"user.signed_out",
+	"user.session_revoked",
 	"user.preferences_updated",
 ]);
 export type AuditAction = z.infer<typeof auditActionSchema>;

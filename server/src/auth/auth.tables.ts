@@ -9,4 +9,15 @@ export interface AuthTables {
 		createdAt: Date;
 		lastUsedAt: Date;
 	};
+	"private.signInAttempts": {
+		addressHash: string;
+		requestTimes: Generated<Date[]>;
+		userId: string | null;
+		codeHash: string | null;
+		codeExpiresAt: Date | null;
+		codeFailureCount: Generated<number>;
+		consecutiveFailureCount: Generated<number>;
+		lockedUntil: Date | null;
+		updatedAt: Date;
+	};
 }

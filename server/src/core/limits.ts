@@ -5,6 +5,7 @@ export const DEFAULT_LIMITS = {
 	signInRequestsPerIpPerMinute: 120,
 	codesPerAddressPerHour: 5,
 	requestsPerUserPerMinute: 6000,
+	crashReportsPerUserPerMinute: 10,
 	framesPerSocketPerMinute: 6000,
 	socketsPerUser: 20,
 	requestBodyBytes: 128 * 1024,
@@ -13,6 +14,7 @@ export const DEFAULT_LIMITS = {
 	socketBufferBytes: 1024 * 1024,
 	sessionCheckIntervalMs: MINUTE_MS,
 	sweepIntervalMs: 5 * SECOND_MS,
+	pruneIntervalMs: 10 * MINUTE_MS,
 	smtpTimeoutMs: 15 * SECOND_MS,
 	pushTimeoutMs: 15 * SECOND_MS,
 };

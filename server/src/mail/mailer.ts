@@ -38,3 +38,9 @@ export function createMailer(
 		},
 	};
 }
+
+/** True when the SMTP server permanently refused the recipient, so that a retry cannot succeed. */
+export function isRecipientRejected(error: unknown): boolean {
+	const { command, responseCode = 0 } = error as { command?: string; responseCode?: number };
+	return command === "RCPT TO" && responseCode >= 500;
+}

@@ -1,0 +1,60 @@
+import { createVerbatimTextSchema, idSchema } from "@crewlark/domain/api/common.schema";
+import type { User } from "@crewlark/domain/users/user.schema";
+import { type RawBuilder, sql } from "kysely";
+import { z } from "zod";
+import { buildPageQuery, decodeCursor, joinConditions } from "../database/pagination";
+import type { RouteRequest } from "../http/router";
+
+const nameCursorSchema = z.tuple([createVerbatimTextSchema(100), idSchema]);
+
+/** A `User`, from a row of `users`. */
+export const USER_JSON = sql<User>`json_build_object(
+	'id', users.id,
+	'email', users.email,
+	'name', users.name,
+	'phone', users.phone,
+	'role', users.role,
+	'crewType', users.crew_type,
+	'active', users.active,
+	'createdAt', app.format_instant(users.created_at),
+	'lastSignInAt', app.format_instant(users.last_sign_in_at),
+	'deletionRequestedAt', app.format_instant(users.deletion_requested_at),
+	'deletedAt', app.format_instant(users.deleted_at))`;
+
+export const DELETION_REQUEST_COUNT_QUERY = sql<{ count: number }>`
+	select json_build_object('count', count(*)) from users where deletion_requested_at is not null and deleted_at is null`;
+
+export function buildUserQuery(userId: string): RawBuilder<User> {
+	return sql`select ${USER_JSON} from users where id = ${userId}`;
+}
+
+/** True for a row of `users` whose name, e-mail or phone contains every word of `searchText`. */
+export function buildUserSearchCondition(searchText: string): RawBuilder<boolean> {
+	const words = searchText.split(/[\s\p{Dash}]+/u);
+	// fold_text removes punctuation, which includes the wildcards of LIKE.
+	return sql`users.search_text like all (array(select '%' || app.fold_text(word) || '%' from unnest(${words}::text[]) as word))`;
+}
+
+export function buildUserListQuery(query: RouteRequest<"listUsers">["query"]) {
+	const { q, role, crewType, active, deletionRequested, cursor, limit } = query;
+	const sortKey = decodeCursor(cursor, nameCursorSchema);
+	return buildPageQuery<User>(
+		// The inner LIMIT keeps a plan that sorts from building JSON for every matching row.
+		sql`
+			select ${USER_JSON} as item, json_build_array(sort_name, id) as sort_key
+			from (
+				select * from users
+				where ${joinConditions([
+					sql`deleted_at is null`,
+					q && buildUserSearchCondition(q),
+					role && sql`role = ${role}`,
+					crewType && sql`crew_type = ${crewType}`,
+					active !== undefined && sql`active = ${active}`,
+					deletionRequested !== undefined && sql`(deletion_requested_at is not null) = ${deletionRequested}`,
+					sortKey && sql`(sort_name, id) > (${sortKey[0]}, ${sortKey[1]})`,
+				])}
+				order by sort_name, id limit ${limit + 1}) as users
+			order by sort_name, id`,
+		limit,
+	);
+}
