@@ -8,6 +8,7 @@ export const airportCodeSchema = z
 	.regex(/^[A-Z0-9]{3,4}$/, "An airport code has 3 or 4 letters or digits.");
 
 export const airportSchema = z.object({
+	/** The code that legs store. An airport without an ICAO code has its IATA or national code here. */
 	icao: z.string(),
 	iata: z.string().nullable(),
 	name: z.string(),

@@ -45,15 +45,20 @@ export const tripInputSchema = z.object({
 	legs: z
 		.array(legInputSchema)
 		.min(1, "Add at least one leg.")
-		.max(MAX_LEG_COUNT, `A trip has at most ${MAX_LEG_COUNT} legs.`),
+		.max(MAX_LEG_COUNT, `A trip has at most ${MAX_LEG_COUNT} legs.`)
+		.refine((legs) => hasNoDuplicates(legs.flatMap(({ id }) => id ?? [])), "List each leg once."),
 	requirements: z
 		.array(requirementInputSchema)
 		.max(CREW_TYPES.length, "List each crew type once.")
 		.refine(
-			(requirements) => new Set(requirements.map(({ crewType }) => crewType)).size === requirements.length,
+			(requirements) => hasNoDuplicates(requirements.map(({ crewType }) => crewType)),
 			"List each crew type once.",
 		)
 		.default([]),
 	notes: createTextSchema(MAX_NOTES_LENGTH).nullish(),
 });
 export type TripInput = z.infer<typeof tripInputSchema>;
+
+function hasNoDuplicates(values: string[]): boolean {
+	return new Set(values).size === values.length;
+}
