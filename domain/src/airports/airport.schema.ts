@@ -1,11 +1,13 @@
 import { z } from "zod";
 
+export const AIRPORT_CODE_PATTERN = /^[A-Z0-9]{3,4}$/;
+
 export const airportCodeSchema = z
 	.string("Enter an airport.")
 	.trim()
 	.toUpperCase()
 	.min(1, "Enter an airport.")
-	.regex(/^[A-Z0-9]{3,4}$/, "An airport code has 3 or 4 letters or digits.");
+	.regex(AIRPORT_CODE_PATTERN, "An airport code has 3 or 4 letters or digits.");
 
 export const airportSchema = z.object({
 	/** The code that legs store. An airport without an ICAO code has its IATA or national code here. */

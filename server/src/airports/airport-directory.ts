@@ -1,26 +1,49 @@
-import type { Airport } from "@crewlark/domain/airports/airport.schema";
-import airportData from "airport-data-js";
-import { find as findTimeZones, setCache } from "geo-tz/all";
+import { type Airport, AIRPORT_CODE_PATTERN } from "@crewlark/domain/airports/airport.schema";
+import { SHORT_NAME_BY_CODE } from "./airport-aliases";
 import { shortenAirportName } from "./airport-name";
+import { type AirportRecord, readAirportRecords } from "./airport-records";
+import { findAirportTimeZone } from "./airport-time-zone";
 
-// geo-tz keeps every boundary tile that it reads unless it is given a store.
-setCache({ store: { get: () => undefined, set: () => undefined } });
+/** Loaded once per process. */
+export const airportRecords = (await readAirportRecords()).filter((record) =>
+	AIRPORT_CODE_PATTERN.test(getCanonicalCode(record)),
+);
 
-const records = await airportData.findAirports({});
-const recordsByCode = new Map([
-	...records.map((record) => [String(record.icao), record] as const),
-	...records.map((record) => [record.iata, record] as const),
-]);
+const recordsByCode = new Map<string, AirportRecord>();
+for (const record of airportRecords) {
+	if (record.icao) recordsByCode.set(record.icao, record);
+	if (record.iata) recordsByCode.set(record.iata, record);
+}
 
-/** Looks up an upper-case ICAO or IATA code. */
+/** Filled on demand, because each time zone lookup reads a file. */
+const airportsByRecord = new Map<AirportRecord, Airport>();
+
+/** Looks up an ICAO or IATA code in any letter case. */
 export function findAirport(code: string): Airport | undefined {
-	const record = code ? recordsByCode.get(code) : undefined;
-	if (!record) return undefined;
-	return {
-		icao: String(record.icao) || record.iata,
+	const record = findAirportRecord(code);
+	return record && toAirport(record);
+}
+
+export function findAirportRecord(code: string): AirportRecord | undefined {
+	return recordsByCode.get(code.trim().toUpperCase());
+}
+
+export function toAirport(record: AirportRecord): Airport {
+	const airport = airportsByRecord.get(record) ?? {
+		icao: getCanonicalCode(record),
 		iata: record.iata || null,
-		name: record.airport,
-		shortName: shortenAirportName(record.airport),
-		tz: findTimeZones(Number(record.latitude), Number(record.longitude))[0] ?? record.time,
+		name: record.name,
+		shortName: getShortName(record),
+		tz: findAirportTimeZone(record),
 	};
+	airportsByRecord.set(record, airport);
+	return airport;
+}
+
+export function getShortName(record: AirportRecord): string {
+	return SHORT_NAME_BY_CODE[record.icao] ?? shortenAirportName(record.name);
+}
+
+function getCanonicalCode(record: AirportRecord): string {
+	return record.icao || record.iata;
 }
