@@ -84,7 +84,7 @@ export const tripSummarySchema = tripReferenceSchema.extend({
 	route: z.array(z.string()),
 	aircraft: aircraftSchema,
 	requirements: z.array(requirementSchema),
-	/** The state of the latest assignment of the calling contractor, or of the `userId` filter. Otherwise null. */
+	/** The state of the latest non-withdrawn assignment of the calling contractor or of the `userId` filter, or null. */
 	assignmentState: assignmentStateSchema.nullable(),
 	/** Ordered as `ATTENTION_KINDS`. Empty for contractors. */
 	attention: z.array(attentionReasonSchema),
@@ -107,7 +107,7 @@ export const tripSchema = tripSummarySchema.omit({ attention: true }).extend({
 	/** The admin who saved `version`. */
 	updatedByName: z.string(),
 	legs: z.array(legSchema),
-	/** Oldest first. A contractor receives only their own. */
+	/** Oldest first. A contractor receives only their own, without withdrawn ones. */
 	assignments: z.array(assignmentSchema),
 	/** Empty unless the caller is a contractor. */
 	coCrew: z.array(coCrewMemberSchema),

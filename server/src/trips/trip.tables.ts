@@ -1,7 +1,7 @@
 import type { AssignmentState } from "@crewlark/domain/assignments/assignment.schema";
-import type { TripStatus } from "@crewlark/domain/trips/trip.schema";
+import type { TripSnapshot, TripStatus } from "@crewlark/domain/trips/trip.schema";
 import type { CrewType } from "@crewlark/domain/users/user.schema";
-import type { Generated, GeneratedAlways } from "kysely";
+import type { Generated, GeneratedAlways, JSONColumnType } from "kysely";
 
 export interface TripTables {
 	aircraft: {
@@ -14,17 +14,22 @@ export interface TripTables {
 	trips: {
 		id: Generated<string>;
 		code: string;
+		matchKey: GeneratedAlways<string>;
 		aircraftId: string;
 		status: TripStatus;
 		startAt: Date;
 		endAt: Date;
 		startDate: string;
 		endDate: string;
+		startTz: string;
+		endTz: string;
+		route: string[];
 		notes: string | null;
 		createdBy: string;
 		updatedBy: string;
 		updatedAt: Date;
 		version: Generated<number>;
+		nextCheckAt: Date | null;
 	};
 	tripLegs: {
 		id: Generated<string>;
@@ -39,15 +44,30 @@ export interface TripTables {
 		originTz: string;
 		destinationTz: string;
 	};
-	crewRequirements: { tripId: string; crewType: CrewType; count: number };
+	crewRequirements: { tripId: string; crewType: CrewType; count: number; acceptedCount: GeneratedAlways<number> };
 	assignments: {
 		id: Generated<string>;
+		seq: GeneratedAlways<number>;
 		tripId: string;
 		userId: string;
 		crewType: CrewType;
 		state: Generated<AssignmentState>;
 		declineReason: string | null;
 		respondedAt: Date | null;
+		createdAt: Date;
+		seenVersion: Generated<number>;
+		hasPendingChange: Generated<boolean>;
+		acknowledgedAt: Date | null;
+		tripStartAt: GeneratedAlways<Date>;
+		tripEndAt: GeneratedAlways<Date>;
+	};
+	tripRevisions: {
+		tripId: string;
+		version: number;
+		before: JSONColumnType<TripSnapshot>;
+		after: JSONColumnType<TripSnapshot>;
+		concernsCrew: boolean;
+		createdBy: string;
 		createdAt: Date;
 	};
 }
