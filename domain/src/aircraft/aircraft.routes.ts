@@ -36,7 +36,7 @@ export const aircraftRoutes = {
 		summary: "List the aircraft's trips that overlap an interval",
 		access: ["admin"],
 		params: idParamsSchema,
-		query: z.object({ startAt: instantSchema, endAt: instantSchema, excludeTripId: idSchema.optional() }),
+		query: pageQuerySchema.extend({ startAt: instantSchema, endAt: instantSchema, excludeTripId: idSchema.optional() }),
 		response: createPageSchema(tripReferenceSchema),
 	},
 } as const satisfies Record<string, RouteDefinition>;

@@ -36,7 +36,11 @@ interface Endpoint {
  * Converts `legInputs`, which `legInputSchema` has parsed, to canonical codes and instants, and checks their
  * order and chaining. A failure reports every invalid field, under paths such as `legs.1.arriveLocal`.
  */
-export function resolveLegs(legInputs: readonly LegInput[], findAirport: FindAirport): LegResolution {
+export function resolveLegs(
+	legInputs: readonly LegInput[],
+	findAirport: FindAirport,
+	{ checkConnections = true } = {},
+): LegResolution {
 	const legs: ResolvedLeg[] = [];
 	const fields: FieldErrors = {};
 	let previousArrival: Endpoint | undefined;
@@ -45,7 +49,7 @@ export function resolveLegs(legInputs: readonly LegInput[], findAirport: FindAir
 		const departure = resolveEndpoint(legInput, DEPARTURE_KEYS, findAirport);
 		const arrival = resolveEndpoint(legInput, ARRIVAL_KEYS, findAirport);
 		const errors: LegErrors = {
-			...(previousArrival && checkConnection(previousArrival, departure, index)),
+			...(checkConnections && previousArrival && checkConnection(previousArrival, departure, index)),
 			...departure.errors,
 			...arrival.errors,
 			...checkDuration(departure, arrival),
@@ -73,7 +77,7 @@ export function resolveLegs(legInputs: readonly LegInput[], findAirport: FindAir
 }
 
 /** The inverse of `resolveLegs` for one leg. */
-export function toLegInput(leg: ResolvedLeg): ZonedLegInput {
+export function toLegInput(leg: Omit<ResolvedLeg, "seq" | "originName" | "destinationName">): ZonedLegInput {
 	return {
 		id: leg.id,
 		origin: leg.origin,

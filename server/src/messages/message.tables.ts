@@ -1,14 +1,14 @@
-import type { Generated, GeneratedAlways } from "kysely";
+import type { GeneratedAlways } from "kysely";
 
 export interface MessageTables {
-	threads: { id: Generated<string>; contractorId: string; lastMessageAt: Date | null };
+	threads: { id: GeneratedAlways<string>; contractorId: string; lastMessageAt: GeneratedAlways<Date | null> };
 	messages: {
 		id: string;
-		seq: GeneratedAlways<number>;
 		threadId: string;
+		seq: GeneratedAlways<number>;
 		senderId: string;
 		body: string;
 		sentAt: Date;
-		readAt: Date | null;
+		readAt: GeneratedAlways<Date | null>;
 	};
 }
