@@ -38,7 +38,7 @@ create index trips_status_idx on trips (status, start_at, id);
 create index trips_aircraft_idx on trips (aircraft_id, end_at);
 create index trips_next_check_idx on trips (next_check_at) where next_check_at is not null;
 -- Interval queries look back 14 days in trips_start_idx, and further only for the trips in this index.
-create index trips_long_idx on trips (end_at) where end_at - start_at > interval '14 days';
+create index trips_long_idx on trips (end_at) where end_at - start_at > interval '336 hours';
 
 create sequence trip_code_seq start 1001;
 grant usage on sequence trip_code_seq to crewlark_app;

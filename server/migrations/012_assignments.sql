@@ -88,3 +88,6 @@ end $$;
 create trigger propagate_times after update of start_at, end_at on trips
 	for each row when (old.start_at <> new.start_at or old.end_at <> new.end_at)
 	execute function private.propagate_trip_times();
+
+-- Needs attention checks each assignee against the deactivated users.
+create index users_inactive_idx on users (id) where not active;

@@ -31,6 +31,11 @@ export function isCurrentTrip(trip: Pick<Trip, "status" | "endAt">, now: Instant
 	return !hasReached(trip.status === "in_progress" ? getAutoCompleteTime(trip) : trip.endAt, now);
 }
 
+/** A trip from which deactivation and deletion withdraw an accepted person: open, and not yet departed. */
+export function isFutureTrip(trip: Pick<Trip, "status" | "startAt">, now: Instant): boolean {
+	return (trip.status === "published" || trip.status === "confirmed") && !hasReached(trip.startAt, now);
+}
+
 function getNextStatus(trip: TripState, now: Instant): TripStatus | null {
 	switch (trip.status) {
 		case "published":

@@ -1,0 +1,60 @@
+import { type Aircraft, aircraftTypeSchema, toMatchKey } from "@crewlark/domain/aircraft/aircraft.schema";
+import { createValidationError } from "@crewlark/domain/api/api-error";
+import type { TripInput } from "@crewlark/domain/trips/trip-input.schema";
+import { z } from "zod";
+import { writeAuditEntries } from "../audit/write-audit-entries";
+import { publishEvents } from "../realtime/publish-events";
+import type { TripCommand } from "./trip-command";
+
+const newAircraftSchema = z.object({ aircraft: z.object({ type: aircraftTypeSchema }) });
+
+/**
+ * Finds the aircraft that has the registration of `input`, or creates it. A retired aircraft is accepted only
+ * when it is `currentAircraftId`, so that its existing trips stay editable.
+ */
+export async function resolveAircraft(
+	command: Omit<TripCommand, "trip">,
+	input: TripInput["aircraft"],
+	currentAircraftId?: string,
+): Promise<Aircraft> {
+	const query = command.transaction
+		.selectFrom("aircraft")
+		.select(["id", "registration", "type", "active"])
+		.where("matchKey", "=", toMatchKey(input.registration));
+	const aircraft = await query.executeTakeFirst();
+	if (!aircraft) {
+		await insertAircraft(command, input);
+		return query.executeTakeFirstOrThrow();
+	}
+	if (!aircraft.active && aircraft.id !== currentAircraftId) {
+		throw createValidationError({
+			"aircraft.registration": `${aircraft.registration} is retired. Restore it under Settings, Aircraft.`,
+		});
+	}
+	return aircraft;
+}
+
+/** Does nothing when a concurrent save has created the same aircraft. */
+async function insertAircraft(
+	{ transaction, actor, now }: Omit<TripCommand, "trip">,
+	input: TripInput["aircraft"],
+): Promise<void> {
+	const { type } = newAircraftSchema.parse({ aircraft: input }).aircraft;
+	const inserted = await transaction
+		.insertInto("aircraft")
+		.values({ registration: input.registration, type })
+		.onConflict((conflict) => conflict.doNothing())
+		.returning("id")
+		.executeTakeFirst();
+	if (!inserted) return;
+
+	await writeAuditEntries(transaction, [
+		{ action: "aircraft.created", actorId: actor.id, entityId: inserted.id, at: now },
+	]);
+	await publishEvents(transaction, [
+		{
+			event: { type: "aircraft.updated", data: { aircraftId: inserted.id } },
+			audience: { roles: ["admin", "developer"] },
+		},
+	]);
+}
