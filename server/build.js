@@ -6,7 +6,7 @@ const outputDirectory = "dist";
 
 await rm(outputDirectory, { recursive: true, force: true });
 await build({
-	entryPoints: ["src/main.ts", "src/migrate.ts"],
+	entryPoints: ["src/main.ts", "src/migrate.ts", "src/create-admin.ts"],
 	outdir: outputDirectory,
 	bundle: true,
 	platform: "node",

@@ -15,12 +15,18 @@ create table audit_entries (
 create index audit_entries_trip_idx on audit_entries (trip_id, seq) where trip_id is not null;
 create index audit_entries_entity_idx on audit_entries (entity, seq);
 create index audit_entries_actor_idx on audit_entries (actor_id, seq);
+create index audit_entries_actor_entity_idx on audit_entries (actor_id, entity, seq);
 
 alter table audit_entries enable row level security;
 create policy staff_select on audit_entries for select to crewlark_app
 	using ((select app.get_caller_role() in ('admin', 'developer')));
 create policy caller_insert on audit_entries for insert to crewlark_app
-	with check (actor_id = (select app.get_caller_id()));
+	with check (actor_id = (select app.get_caller_id()) and case (select app.get_caller_role())
+		when 'admin' then true
+		when 'contractor' then action in ('assignment.accepted', 'assignment.declined', 'assignment.change_acknowledged')
+			or (entity_id = actor_id and action in
+				('user.updated', 'user.deletion_requested', 'user.deletion_request_cancelled', 'user.preferences_updated'))
+		when 'developer' then entity_id = actor_id and action = 'user.preferences_updated' end);
 create policy system_insert on audit_entries for insert to crewlark_system with check (true);
 
 grant select on audit_entries to crewlark_app;

@@ -17,9 +17,11 @@ import { createDatabase } from "./database/database";
 import { DatabaseListener } from "./database/database-listener";
 import { assertDatabaseMigrated } from "./database/migrations";
 import { registerDiagnostics } from "./diagnostics/diagnostics.feature";
+import { registerConnectionDraining } from "./http/connection-draining";
 import {
 	createMalformedRequestError,
 	createRateLimitError,
+	handleClientError,
 	registerErrorHandlers,
 	sendApiError,
 } from "./http/error-handler";
@@ -78,7 +80,10 @@ export async function createServer(options: ServerOptions): Promise<Server> {
 		bodyLimit: limits.requestBodyBytes,
 		requestTimeout: REQUEST_TIMEOUT_MS,
 		frameworkErrors: (_error, _request, reply) => sendApiError(reply, createMalformedRequestError()),
+		clientErrorHandler: handleClientError,
+		return503OnClosing: false,
 	});
+	registerConnectionDraining(app);
 
 	const database = createDatabase(settings.DATABASE_URL, app.log);
 	const pushGateway = await options.createPushGateway?.({

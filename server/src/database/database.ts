@@ -14,6 +14,8 @@ const APP_POOL_SIZE = 16;
 const SYSTEM_POOL_SIZE = 8;
 const STATEMENT_TIMEOUT_MS = 30 * SECOND_MS;
 
+type ConnectionLogger = Pick<FastifyBaseLogger, "warn">;
+
 /** A pool or a transaction. */
 export type Queryable = Kysely<Tables>;
 
@@ -43,7 +45,7 @@ export function createUnauthorizedError(): ApiError {
 	return new ApiError("unauthorized", "Your session has ended. Sign in again.");
 }
 
-export function createDatabase(databaseUrl: string, logger: FastifyBaseLogger): Database {
+export function createDatabase(databaseUrl: string, logger: ConnectionLogger): Database {
 	const appPool = createPool(databaseUrl, APP_ROLE, APP_POOL_SIZE, logger);
 	const systemPool = createPool(databaseUrl, SYSTEM_ROLE, SYSTEM_POOL_SIZE, logger);
 	const app = createKysely(appPool);
@@ -82,7 +84,7 @@ function createKysely(pool: pg.Pool): Queryable {
 	});
 }
 
-function createPool(databaseUrl: string, role: string, size: number, logger: FastifyBaseLogger): pg.Pool {
+function createPool(databaseUrl: string, role: string, size: number, logger: ConnectionLogger): pg.Pool {
 	const types = new pg.TypeOverrides();
 	types.setTypeParser(pg.types.builtins.DATE, (date) => date);
 	types.setTypeParser(pg.types.builtins.INT8, Number);

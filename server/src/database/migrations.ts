@@ -55,7 +55,7 @@ async function listAppliedMigrations(client: pg.Client): Promise<Set<string>> {
 }
 
 /** Roles belong to the cluster, where advisory locks do not apply, so a concurrent duplicate is ignored. */
-async function provisionRoles(client: pg.Client): Promise<void> {
+export async function provisionRoles(client: pg.Client): Promise<void> {
 	try {
 		for (const role of ROLES) {
 			await client.query(`

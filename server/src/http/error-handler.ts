@@ -1,3 +1,5 @@
+import { STATUS_CODES } from "node:http";
+import type { Socket } from "node:net";
 import {
 	ApiError,
 	collectFieldErrors,
@@ -40,6 +42,25 @@ export function toApiError(context: ServerContext, error: unknown): ApiError {
 
 export function sendApiError(reply: FastifyReply, error: ApiError): void {
 	void reply.code(error.status).send(error.toResponse());
+}
+
+/** Responds to a request that Node's HTTP parser rejected, for which no reply object exists. */
+export function handleClientError({ code }: { code: string }, socket: Socket): void {
+	const error =
+		code === "HPE_HEADER_OVERFLOW"
+			? new ApiError("too_large", "The request’s address or headers are too long.")
+			: createMalformedRequestError();
+	if (socket.writable) {
+		const body = JSON.stringify(error.toResponse());
+		const headerLines = [
+			`HTTP/1.1 ${error.status} ${STATUS_CODES[error.status]}`,
+			"Connection: close",
+			"Content-Type: application/json; charset=utf-8",
+			`Content-Length: ${Buffer.byteLength(body)}`,
+		];
+		socket.write(`${headerLines.join("\r\n")}\r\n\r\n${body}`);
+	}
+	socket.destroy();
 }
 
 export function registerErrorHandlers(app: FastifyInstance, context: ServerContext): void {

@@ -90,6 +90,8 @@ export function createRouter(app: FastifyInstance, context: ServerContext): Rout
 				handler: async (request, reply) => {
 					const result = await handleRequest(request as unknown as RouteRequest<typeof name>);
 					if (result === null) throw new ApiError("not_found", "This doesn’t exist or is not available to you.");
+					// A phone's HTTP cache would otherwise keep one user's data on disk after they sign out.
+					void reply.header("cache-control", "no-store");
 					return reply.code(getSuccessStatus(route)).send(route.response ? result : undefined);
 				},
 			});

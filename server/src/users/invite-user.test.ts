@@ -47,3 +47,16 @@ test("a line break in a name adds no mail header", async () => {
 	const mail = await server.mailbox.takeMail(email);
 	expect(mail).toMatchObject({ to: [email], text: expect.stringContaining("Hello Ana Bcc: other@example.com,") });
 });
+
+test("a resent invitation is mailed again", async () => {
+	const { id, email } = await inviteUser();
+	await server.mailbox.takeMail(email);
+	await admin.api.resendInvitation({ params: { id } });
+	expect(await server.mailbox.takeMail(email)).toMatchObject({ subject: "Your invitation to Crewlark" });
+});
+
+test("an invitation cannot be resent to a deactivated user", async () => {
+	const params = { id: (await inviteUser()).id };
+	await admin.api.deactivateUser({ params, body: {} });
+	await expect(admin.api.resendInvitation({ params })).rejects.toMatchObject({ status: 409 });
+});

@@ -1,18 +1,12 @@
 import { ApiError } from "@crewlark/domain/api/api-error";
 import type { User } from "@crewlark/domain/users/user.schema";
 import type { ServerContext } from "../core/server-context";
-import { isUniqueViolation } from "../database/database-errors";
 import type { RouteRequest } from "../http/router";
+import { type AccountCommand, assertNotDeleted } from "./account-command";
 import { enqueueInvitation } from "./invitation-mail";
 import { recordUserChange } from "./record-user-change";
+import { rethrowDuplicateEmail } from "./user-errors";
 import { USER_JSON } from "./user.queries";
-
-/** Rethrows `error`, as an error on the `email` field when it reports a duplicate address. */
-export function rethrowDuplicateEmail(error: unknown): never {
-	if (!isUniqueViolation(error, "users_email_key")) throw error;
-	const message = "Another account already uses this e-mail address.";
-	throw new ApiError("conflict", message, { email: message });
-}
 
 export function inviteUser(
 	{ database, clock }: ServerContext,
@@ -30,4 +24,12 @@ export function inviteUser(
 		await recordUserChange(transaction, { action: "user.invited", actorId: caller.id, userId: user.id, at: now });
 		return user;
 	});
+}
+
+export async function resendInvitation({ transaction, actorId, user, now }: AccountCommand): Promise<void> {
+	assertNotDeleted(user);
+	if (!user.active)
+		throw new ApiError("invalid_transition", "Reactivate this account before you invite the person again.");
+	await enqueueInvitation(transaction, user.id, now);
+	await recordUserChange(transaction, { action: "user.invitation_resent", actorId, userId: user.id, at: now });
 }

@@ -1,27 +1,33 @@
 import type { AuditAction } from "@crewlark/domain/audit/audit.schema";
+import { type Role, ROLES } from "@crewlark/domain/users/user.schema";
+import { publishUserTripEvents } from "../assignments/user-assignments";
 import { writeAuditEntries } from "../audit/write-audit-entries";
 import type { Queryable } from "../database/database";
-import { type Audience, publishEvents } from "../realtime/publish-events";
+import { publishEvents } from "../realtime/publish-events";
 
-export interface UserChange {
+const STAFF_ROLES = ["admin", "developer"] as const;
+
+interface UserChange {
 	action: Extract<AuditAction, `user.${string}`>;
 	actorId: string | null;
 	userId: string;
 	at: Date;
 }
 
-/** Writes the audit entry, and publishes `user.updated` to admins, developers, the user and `extraAudience`. */
+/** Writes the audit entry, and publishes `user.updated` to the user and to `audienceRoles`. */
 export async function recordUserChange(
 	transaction: Queryable,
 	{ action, actorId, userId, at }: UserChange,
-	extraAudience: Audience = {},
+	audienceRoles: readonly Role[] = STAFF_ROLES,
 ): Promise<void> {
-	const { roles = [], userIds = [] } = extraAudience;
 	await writeAuditEntries(transaction, [{ action, actorId, entityId: userId, at }]);
 	await publishEvents(transaction, [
-		{
-			event: { type: "user.updated", data: { userId } },
-			audience: { roles: ["admin", "developer", ...roles], userIds: [userId, ...userIds] },
-		},
+		{ event: { type: "user.updated", data: { userId } }, audience: { roles: audienceRoles, userIds: [userId] } },
 	]);
+}
+
+/** Also reaches the contractors who display the name: co-crew on trips, and all of them for the sender of admin messages. */
+export async function recordProfileChange(transaction: Queryable, change: UserChange, userRole: Role): Promise<void> {
+	await recordUserChange(transaction, change, userRole === "contractor" ? STAFF_ROLES : ROLES);
+	await publishUserTripEvents(transaction, change.userId, change.at);
 }

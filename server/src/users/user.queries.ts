@@ -2,6 +2,7 @@ import { createVerbatimTextSchema, idSchema } from "@crewlark/domain/api/common.
 import type { User } from "@crewlark/domain/users/user.schema";
 import { type RawBuilder, sql } from "kysely";
 import { z } from "zod";
+import type { Queryable } from "../database/database";
 import { buildPageQuery, decodeCursor, joinConditions } from "../database/pagination";
 import type { RouteRequest } from "../http/router";
 
@@ -23,6 +24,10 @@ export const USER_JSON = sql<User>`json_build_object(
 
 export const DELETION_REQUEST_COUNT_QUERY = sql<{ count: number }>`
 	select json_build_object('count', count(*)) from users where deletion_requested_at is not null and deleted_at is null`;
+
+export function selectUser(transaction: Queryable, userId: string) {
+	return transaction.selectFrom("users").select(USER_JSON.as("user")).where("id", "=", userId);
+}
 
 export function buildUserQuery(userId: string): RawBuilder<User> {
 	return sql`select ${USER_JSON} from users where id = ${userId}`;

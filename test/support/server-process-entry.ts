@@ -1,0 +1,4 @@
+import { runEntryPoint } from "@crewlark/server/core/run-entry-point";
+import { startServer } from "@crewlark/server/start-server";
+
+runEntryPoint(() => startServer(process.env, JSON.parse(process.argv[2])));
