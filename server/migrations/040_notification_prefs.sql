@@ -13,20 +13,17 @@ create table notification_prefs (
 	paused_until timestamptz,
 	wake_for_imminent_trips boolean not null,
 	email_missed boolean not null,
-	-- Set by each change and cleared by the job that re-evaluates the user's held deliveries.
-	needs_reschedule boolean not null default false,
 	check (quiet_start <> quiet_end)
 );
-create index notification_prefs_reschedule_idx on notification_prefs (user_id) where needs_reschedule;
 
 alter table notification_prefs enable row level security;
-create policy system_all on notification_prefs to crewlark_system using (true);
+create policy system_select on notification_prefs for select to crewlark_system using (true);
 create policy owner_all on notification_prefs to crewlark_app using (user_id = (select app.get_caller_id()));
 
-grant select, update (needs_reschedule) on notification_prefs to crewlark_system;
+grant select on notification_prefs to crewlark_system;
 grant select,
 	insert (user_id, new_assignment, trip_changed, assignment_response, new_message, quiet_hours, quiet_start,
 		quiet_end, time_zone, time_zone_pinned, paused_until, wake_for_imminent_trips, email_missed),
 	update (new_assignment, trip_changed, assignment_response, new_message, quiet_hours, quiet_start,
-		quiet_end, time_zone, time_zone_pinned, paused_until, wake_for_imminent_trips, email_missed, needs_reschedule)
+		quiet_end, time_zone, time_zone_pinned, paused_until, wake_for_imminent_trips, email_missed)
 	on notification_prefs to crewlark_app;

@@ -14,27 +14,31 @@ create policy system_all on device_tokens to crewlark_system using (true);
 create policy owner_all on device_tokens to crewlark_app using (user_id = (select app.get_caller_id()));
 grant select, delete on device_tokens to crewlark_app, crewlark_system;
 
--- Deleted tokens that have not yet been passed to PushGateway.unregister.
-create table private.token_unregistrations (
-	token_id uuid primary key,
+-- Pending calls of PushGateway.registerDevice and PushGateway.unregister.
+create table private.token_jobs (
+	id bigint generated always as identity primary key,
+	token_id uuid not null,
+	operation text not null check (operation in ('register', 'unregister')),
 	due_at timestamptz not null default '-infinity',
-	attempt_count integer not null default 0
+	failure_count integer not null default 0
 );
 
-alter table private.token_unregistrations enable row level security;
-create policy system_all on private.token_unregistrations to crewlark_system using (true);
-grant select, update (due_at, attempt_count), delete on private.token_unregistrations to crewlark_system;
+alter table private.token_jobs enable row level security;
+create policy system_all on private.token_jobs to crewlark_system using (true);
+grant select, update (due_at, failure_count), delete on private.token_jobs to crewlark_system;
 
-create function private.queue_token_unregistration() returns trigger
+create function private.queue_token_job() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
-	insert into private.token_unregistrations (token_id) values (old.id);
-	perform pg_notify('crewlark_token_deleted', '');
+	insert into private.token_jobs (token_id, operation)
+	values (coalesce(new.id, old.id), case tg_op when 'DELETE' then 'unregister' else 'register' end);
+	perform pg_notify('crewlark_token_job', '');
 	return null;
 end $$;
 
-create trigger queue_unregistration after delete on device_tokens
-	for each row execute function private.queue_token_unregistration();
+-- Also fires when a deleted session cascades to its token.
+create trigger queue_token_job after insert or update or delete on device_tokens
+	for each row execute function private.queue_token_job();
 
 -- Makes the caller's session the only owner of device_token and deletes the token that it replaces.
 -- Returns null when caller_session_id is not a session of the caller.

@@ -28,7 +28,8 @@ create table notices (
 create index notices_inbox_idx on notices (user_id, seq);
 create index notices_unopened_idx on notices (user_id, thread_id) include (user_role) where opened_at is null;
 create index notices_assignment_idx on notices (assignment_id, seq) where assignment_id is not null;
-create index notices_card_idx on notices (user_id, seq) where kind in ('cancellation', 'removal') and dismissed_at is null;
+create index notices_card_idx on notices (user_id, seq)
+	where kind in ('cancellation', 'removal', 'offer_withdrawal') and dismissed_at is null;
 
 alter table notices enable row level security;
 create policy recipient_all on notices to crewlark_app
@@ -83,3 +84,30 @@ end $$;
 
 create trigger queue_deliveries after insert on notices referencing new table as new_notices
 	for each statement execute function private.queue_deliveries();
+
+-- Serializes the transactions that decide on, or reschedule, the jobs of target_channel. The jobs of one subject
+-- are therefore never split between processes, and no hold is stored from preferences that have since changed.
+create function private.lock_delivery_channel(target_channel text) returns void
+language sql
+return pg_advisory_xact_lock(hashtext('crewlark_delivery_' || target_channel));
+
+-- Makes the user's held jobs due, so that they are decided again once the calling transaction commits.
+create function private.reschedule_deliveries(target_user_id uuid, target_channel text, rescheduled_at timestamptz) returns void
+language plpgsql set search_path = public, pg_temp as $$
+begin
+	perform private.lock_delivery_channel(target_channel);
+	update private.deliveries set due_at = least(due_at, rescheduled_at)
+	where user_id = target_user_id and channel = target_channel and state = 'held';
+	if found then
+		perform pg_notify('crewlark_delivery_' || target_channel, '');
+	end if;
+end $$;
+grant execute on function private.lock_delivery_channel, private.reschedule_deliveries to crewlark_system;
+
+create function app.reschedule_own_deliveries(rescheduled_at timestamptz) returns void
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+	perform private.reschedule_deliveries(app.get_caller_id(), channel, rescheduled_at)
+	from unnest(array['mail', 'banner', 'push']) as channel;
+end $$;
+grant execute on function app.reschedule_own_deliveries to crewlark_app;

@@ -10,15 +10,11 @@ declare
 begin
 	select jsonb_build_object(
 		'id', trips.id, 'code', trips.code, 'startDate', trips.start_date, 'endDate', trips.end_date,
-		'startAt', app.format_instant(trips.start_at), 'startTz', legs.origin_zones[1],
-		'route', legs.origins[1] || legs.destinations, 'registration', aircraft.registration)
+		'startAt', app.format_instant(trips.start_at), 'startTz', trips.start_tz,
+		'route', trips.route, 'registration', aircraft.registration)
 	into trip_facts
 	from trips
 	join aircraft on aircraft.id = trips.aircraft_id
-	cross join (
-		select array_agg(origin order by seq) as origins, array_agg(origin_tz order by seq) as origin_zones,
-			array_agg(destination order by seq) as destinations
-		from trip_legs where trip_id = target_trip_id) as legs
 	where trips.id = target_trip_id and trips.status <> 'draft';
 	if not found then
 		return;
@@ -38,6 +34,13 @@ begin
 	-- An offer that is still to be pushed or mailed must not announce the old route or dates.
 	if notice_kind = 'change' then
 		update notices set trip = trip_facts where assignment_id = any (assignment_ids) and kind = 'offer' and opened_at is null;
+	end if;
+
+	-- A new offer replaces the card of an earlier withdrawal from the same trip.
+	if notice_kind = 'offer' then
+		update notices set dismissed_at = notice_time
+		where user_id = any (array(select user_id from assignments where id = any (assignment_ids)))
+			and trip_id = target_trip_id and kind in ('removal', 'offer_withdrawal') and dismissed_at is null;
 	end if;
 end $$;
 

@@ -87,7 +87,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
 
 	const database = createDatabase(settings.DATABASE_URL, app.log);
 	const pushGateway = await options.createPushGateway?.({
-		tokensFor: (userId) => listPushDevices(database.system, userId),
+		tokensFor: (userId) => listPushDevices(database.system, userId, clock.now()),
 	});
 	const context: ServerContext = {
 		settings,

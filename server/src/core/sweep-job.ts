@@ -13,12 +13,13 @@ export interface SweepJobOptions {
 /**
  * Runs a sweep at start-up, on an interval and on each notification. Sweeps of one job never overlap
  * within a process; `processBatch` must claim its rows so that several processes can run it.
+ * Returns a function that requests a sweep in this process.
  */
 export function registerSweepJob(
 	app: FastifyInstance,
 	context: ServerContext,
 	{ processBatch, wakeChannel, intervalMs = context.limits.sweepIntervalMs }: SweepJobOptions,
-): void {
+): () => void {
 	let timer: NodeJS.Timeout | undefined;
 	let runningSweep: Promise<void> | undefined;
 	let isBatchRequested = false;
@@ -55,4 +56,5 @@ export function registerSweepJob(
 		timer = undefined;
 		await runningSweep;
 	});
+	return requestSweep;
 }
