@@ -11,7 +11,7 @@ export const registerMessages: Feature = ({ router, context }) => {
 	const { clock, database, sockets } = context;
 
 	router.addRoute("listThreads", ({ caller, query }) =>
-		database.readJsonAsUser(caller.id, buildThreadListQuery(query)),
+		database.readJsonAsUser(caller.id, buildThreadListQuery(caller, query)),
 	);
 
 	router.addRoute("getThread", ({ caller, params }) => database.readJsonAsUser(caller.id, buildThreadQuery(params.id)));

@@ -7,13 +7,13 @@ import type { RouteRequest } from "../http/router";
 
 const messageCursorSchema = z.tuple([z.int32()]);
 
-/** A `Message`, from a row of `messages`. */
+/** A `Message`, from a row of `messages`. The slower definer function runs only for a sender hidden from the caller. */
 export const MESSAGE_JSON = sql`json_build_object(
 	'id', messages.id,
 	'threadId', messages.thread_id,
 	'seq', messages.seq,
 	'senderId', messages.sender_id,
-	'senderName', app.get_sender_name(messages.id),
+	'senderName', coalesce((select name from users where id = messages.sender_id), app.get_sender_name(messages.id)),
 	'body', messages.body,
 	'sentAt', app.format_instant(messages.sent_at),
 	'readAt', app.format_instant(messages.read_at))`;

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { THREAD_CLOSED_MESSAGE } from "@crewlark/domain/messages/thread.schema";
-import { MINUTE_MS } from "@crewlark/domain/time/duration";
+import { DAY_MS, MINUTE_MS } from "@crewlark/domain/time/duration";
+import { listSettledPushes, registerDevice } from "@crewlark/test/support/notice-fixtures";
 import { setUpTestServer } from "@crewlark/test/support/set-up-test-server";
 import { createTestConversation, listAllMessages, sendTestMessage } from "@crewlark/test/support/test-messages";
 import { expect, test } from "vitest";
@@ -87,6 +88,22 @@ test("a resend gets its receipt after the contractor is deactivated", async () =
 	const receipt = await sendTestMessage(adminSocket, threadId);
 	await deactivateUser(contractor);
 	expect(await sendTestMessage(adminSocket, threadId, receipt.body, receipt.id)).toEqual(receipt);
+});
+
+test("a resend days after a lost receipt leaves one message, its first time and one push", async () => {
+	const { admin, adminSocket, contractor, contractorSocket, threadId } = await createTestConversation(server);
+	await registerDevice(admin);
+	const id = randomUUID();
+	contractorSocket.sendFrame("message.send", { id, threadId, body: "On my way" });
+	await adminSocket.takeFrame("message.created");
+	contractorSocket.close();
+	expect(await listSettledPushes(server, admin)).toHaveLength(1);
+
+	server.clock.advance(3 * DAY_MS);
+	const receipt = await sendTestMessage(await contractor.openSocket(), threadId, "On my way", id);
+	expect(receipt.sentAt).toBe(NOW);
+	expect(await listAllMessages(admin, threadId)).toEqual([receipt]);
+	expect(await listSettledPushes(server, admin)).toHaveLength(1);
 });
 
 test("a resend does not reach the recipient again", async () => {

@@ -2,6 +2,7 @@ import { idSchema, instantSchema } from "@crewlark/domain/api/common.schema";
 import type { Thread } from "@crewlark/domain/messages/thread.schema";
 import { sql } from "kysely";
 import { z } from "zod";
+import type { Caller } from "../auth/caller";
 import { buildPageQuery, decodeCursor, joinConditions } from "../database/pagination";
 import type { RouteRequest } from "../http/router";
 import { buildUserSearchCondition } from "../users/user.queries";
@@ -28,14 +29,17 @@ export function buildThreadQuery(threadId: string) {
 		select ${THREAD_JSON} from threads join users on users.id = threads.contractor_id where threads.id = ${threadId}`;
 }
 
-export function buildThreadListQuery({ q, cursor, limit }: RouteRequest<"listThreads">["query"]) {
+export function buildThreadListQuery(caller: Caller, { q, cursor, limit }: RouteRequest<"listThreads">["query"]) {
 	const sortKey = decodeCursor(cursor, threadCursorSchema);
 	return buildPageQuery<Thread>(
 		sql`
 			select ${THREAD_JSON} as item, json_build_array(app.format_instant(threads.sort_at), threads.id) as sort_key
 			from threads join users on users.id = threads.contractor_id
 			where ${joinConditions([
-				q && buildUserSearchCondition(q),
+				// Repeats the policy in a form that can use an index.
+				caller.role === "contractor" && sql`threads.contractor_id = ${caller.id}`,
+				// IS TRUE makes this a hashed subplan. As a join, a short search looks up and sorts every thread.
+				q && sql`(threads.contractor_id in (select id from users where ${buildUserSearchCondition(q)})) is true`,
 				sortKey && sql`(threads.sort_at, threads.id) < (${new Date(sortKey[0])}, ${sortKey[1]})`,
 			])}
 			order by threads.sort_at desc, threads.id desc`,
