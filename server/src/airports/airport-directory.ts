@@ -5,7 +5,7 @@ import { type AirportRecord, readAirportRecords } from "./airport-records";
 import { findAirportTimeZone } from "./airport-time-zone";
 
 /** Loaded once per process. */
-export const airportRecords = (await readAirportRecords()).filter((record) =>
+export const airportRecords = readAirportRecords().filter((record) =>
 	AIRPORT_CODE_PATTERN.test(getCanonicalCode(record)),
 );
 

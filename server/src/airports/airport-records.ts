@@ -1,6 +1,5 @@
-import { once } from "node:events";
+import { execFileSync } from "node:child_process";
 import { createRequire } from "node:module";
-import { Worker } from "node:worker_threads";
 
 /** The fields that the server uses from airport-data-js (CC BY 4.0). A missing text value is "". */
 export interface AirportRecord {
@@ -14,8 +13,8 @@ export interface AirportRecord {
 	longitude: number;
 }
 
-const WORKER_SOURCE = `
-	const { parentPort, workerData: modulePath } = require("node:worker_threads");
+/** Prints the records as JSON. Its one argument is the path of airport-data-js. */
+const EXPORT_SCRIPT = `
 	const toRecord = (airport) => ({
 		icao: String(airport.icao).toUpperCase(),
 		iata: airport.iata,
@@ -26,12 +25,11 @@ const WORKER_SOURCE = `
 		latitude: Number(airport.latitude),
 		longitude: Number(airport.longitude),
 	});
-	require(modulePath).findAirports({}).then((airports) => parentPort.postMessage(airports.map(toRecord)));`;
+	require(process.argv[1]).findAirports({}).then((airports) => console.log(JSON.stringify(airports.map(toRecord))));`;
 
-/** airport-data-js retains about 40 MB of heap once loaded, so a worker thread loads it and then exits. */
-export async function readAirportRecords(): Promise<AirportRecord[]> {
+/** airport-data-js retains about 70 MB once loaded, so a child process loads it and then exits. Call this at start-up only. */
+export function readAirportRecords(): AirportRecord[] {
 	const modulePath = createRequire(import.meta.url).resolve("airport-data-js");
-	const worker = new Worker(WORKER_SOURCE, { eval: true, workerData: modulePath, execArgv: [] });
-	const [records] = (await once(worker, "message")) as [AirportRecord[]];
-	return records;
+	const json = execFileSync(process.execPath, ["--eval", EXPORT_SCRIPT, modulePath], { encoding: "utf8", maxBuffer: Infinity });
+	return JSON.parse(json) as AirportRecord[];
 }

@@ -109,7 +109,7 @@ test("a message that arrives between two pages does not shift the older page", a
 	expect([...firstPage.items, ...lastPage.items].map(({ body }) => body)).toEqual(["3", "2", "1"]);
 });
 
-test("the messages of a deleted account stay, from Former user", async () => {
+test("senderName is the current name of the sender, also of an inactive one", async () => {
 	const { admin, adminSocket, contractor, threadId } = await createTestConversation(server);
 	await sendTestMessage(adminSocket, threadId, "Goodbye");
 	await server.database.query("update users set name = 'Former user', active = false where id = $1", [admin.id]);
