@@ -1,6 +1,13 @@
 import { randomUUID } from "node:crypto";
 import { setUpTestServer } from "@crewlark/test/support/set-up-test-server";
-import { cancelTrip, createDraftTrip, createPublishedTrip, offerSeat, readTrip, withdrawAssignment } from "@crewlark/test/support/trip-fixtures";
+import {
+	cancelTrip,
+	createDraftTrip,
+	createPublishedTrip,
+	offerSeat,
+	readTrip,
+	withdrawAssignment,
+} from "@crewlark/test/support/trip-fixtures";
 import { beforeAll, expect, test } from "vitest";
 
 const server = setUpTestServer({ now: "2027-05-01T12:00:00Z" });
@@ -53,7 +60,10 @@ test("each changed value is audited once", async () => {
 	}
 	const { items } = await admin.api.listAuditEntries({ query: { entity: "aircraft" } });
 	expect(items.filter(({ subjectName }) => subjectName === "N300").map(({ action }) => action)).toEqual([
-		"aircraft.restored", "aircraft.retired", "aircraft.updated", "aircraft.created",
+		"aircraft.restored",
+		"aircraft.retired",
+		"aircraft.updated",
+		"aircraft.created",
 	]);
 });
 
@@ -64,7 +74,11 @@ test("a corrected type reaches an assigned contractor without a new trip version
 	const socket = await pilot.openSocket();
 	await updateAircraft(trip, { type: "Falcon 8X" });
 	expect(await socket.takeFrame("aircraft.updated")).toEqual({ aircraftId: trip.aircraftId });
-	expect(await readTrip(pilot, trip)).toMatchObject({ aircraft: { type: "Falcon 8X" }, version: trip.version, pendingChange: null });
+	expect(await readTrip(pilot, trip)).toMatchObject({
+		aircraft: { type: "Falcon 8X" },
+		version: trip.version,
+		pendingChange: null,
+	});
 });
 
 test("a withdrawn contractor receives no aircraft event", async () => {
@@ -79,7 +93,9 @@ test("a withdrawn contractor receives no aircraft event", async () => {
 });
 
 test("a blank type is refused", async () => {
-	await expect(updateAircraft(await createTripOn("N600"), { type: " " })).rejects.toMatchObject({ fields: { type: "Enter the aircraft type." } });
+	await expect(updateAircraft(await createTripOn("N600"), { type: " " })).rejects.toMatchObject({
+		fields: { type: "Enter the aircraft type." },
+	});
 });
 
 test("an unknown aircraft is not found", async () => {
@@ -101,7 +117,10 @@ test.each([
 	["09:00", "12:01", 1, "N802"],
 	["14:59", "18:00", 1, "N803"],
 	["15:00", "18:00", 0, "N804"],
-])("%s to %s has %i conflicts with a trip from 12:00 to 15:00", async (startTime, endTime, expectedCount, registration) => {
-	const interval = { startAt: `2027-05-11T${startTime}:00Z`, endAt: `2027-05-11T${endTime}:00Z` };
-	expect((await listConflicts(await createTripOn(registration), interval)).items).toHaveLength(expectedCount);
-});
+])(
+	"%s to %s has %i conflicts with a trip from 12:00 to 15:00",
+	async (startTime, endTime, expectedCount, registration) => {
+		const interval = { startAt: `2027-05-11T${startTime}:00Z`, endAt: `2027-05-11T${endTime}:00Z` };
+		expect((await listConflicts(await createTripOn(registration), interval)).items).toHaveLength(expectedCount);
+	},
+);

@@ -30,6 +30,9 @@ const EXPORT_SCRIPT = `
 /** airport-data-js retains about 70 MB once loaded, so a child process loads it and then exits. Call this at start-up only. */
 export function readAirportRecords(): AirportRecord[] {
 	const modulePath = createRequire(import.meta.url).resolve("airport-data-js");
-	const json = execFileSync(process.execPath, ["--eval", EXPORT_SCRIPT, modulePath], { encoding: "utf8", maxBuffer: Infinity });
+	const json = execFileSync(process.execPath, ["--eval", EXPORT_SCRIPT, modulePath], {
+		encoding: "utf8",
+		maxBuffer: Infinity,
+	});
 	return JSON.parse(json) as AirportRecord[];
 }
