@@ -48,7 +48,7 @@ create table private.deliveries (
 	state text not null default 'pending' check (state in ('pending', 'held', 'sent', 'skipped', 'failed')),
 	-- A HoldReason or a SkipReason.
 	reason text,
-	due_at timestamptz not null,
+	due_at timestamptz check ((due_at is not null) = (state in ('pending', 'held'))),
 	-- For mail: the start of the period in which the recipient can open the notice first.
 	released_at timestamptz,
 	-- Set while a process is sending.
@@ -57,7 +57,8 @@ create table private.deliveries (
 	sent_at timestamptz,
 	primary key (notice_id, channel)
 );
-create index deliveries_due_idx on private.deliveries (channel, urgent, due_at) where state in ('pending', 'held');
+-- Both indexes cover the same rows. Their predicates differ so that the planner cannot use one for the other's lookup.
+create index deliveries_due_idx on private.deliveries (channel, urgent, due_at) where due_at is not null;
 create index deliveries_subject_idx on private.deliveries (user_id, subject_id, channel) where state in ('pending', 'held');
 
 alter table private.deliveries enable row level security;

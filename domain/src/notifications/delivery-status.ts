@@ -5,7 +5,8 @@ export interface ChannelDelivery {
 	channel: DeliveryChannel;
 	state: "pending" | "held" | "sent" | "skipped" | "failed";
 	reason: HoldReason | SkipReason | null;
-	dueAt: string;
+	/** Null unless `state` is pending or held. */
+	dueAt: string | null;
 	sentAt: string | null;
 	failureCount: number;
 }

@@ -2,8 +2,7 @@ import { z } from "zod";
 import { idSchema, instantSchema } from "../api/common.schema";
 import { noticeKindSchema } from "./notice-kind";
 
-export const DELIVERY_CHANNELS = ["banner", "push", "mail"] as const;
-export type DeliveryChannel = (typeof DELIVERY_CHANNELS)[number];
+export type DeliveryChannel = "banner" | "push" | "mail";
 
 /** `awaiting_open` applies to mail only: the recipient still has time to open the push. */
 export type HoldReason = "quiet_hours" | "paused" | "awaiting_open";

@@ -42,6 +42,7 @@ export function applyPrefsUpdate(
 		if (durationMs > MAX_PAUSE_DAYS * DAY_MS) {
 			throw createValidationError({ pausedUntil: `Pause for at most ${MAX_PAUSE_DAYS} days.` });
 		}
+		updated.pausedUntil = new Date(update.pausedUntil).toISOString();
 	}
 	return updated;
 }

@@ -167,14 +167,20 @@ describe("restarts and several servers", () => {
 	});
 
 	test("another server repeats a send that its process never finished within two minutes", async () => {
-		gateway.hangingUserIds.add(pilot.id);
-		await offerNewTrip(server, admin, pilot);
-		await waitUntil(() => gateway.hangingCalls.length === 1, "a hanging send");
-		const peer = await startTestServer({ peer: server });
-		onTestFinished(() => peer.close());
+		const stalledGateway = new FaultyPushGateway();
+		stalledGateway.hangingUserIds.add(pilot.id);
+		await server.stop();
+		const stalledServer = await startTestServer({ peer: server, createPushGateway: () => stalledGateway });
+		onTestFinished(() => {
+			stalledGateway.clearFaults();
+			return stalledServer.close();
+		});
+		await offerNewTrip(stalledServer, { ...admin, ...(await createTestSession(stalledServer, admin.id)) }, pilot);
+		await waitUntil(() => stalledGateway.hangingCalls.length === 1, "a hanging send");
+		await server.start();
 
 		server.clock.advance(2 * MINUTE_MS - 5 * SECOND_MS);
-		await expect.poll(() => peer.pushGateway.listPushes(pilot.id)).toHaveLength(1);
+		expect(await listPushes(pilot, "newAssignment")).toHaveLength(1);
 	});
 
 	test("two servers release each person's held edits as one push and one banner", async () => {

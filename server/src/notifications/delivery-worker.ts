@@ -7,7 +7,10 @@ import { type DeliveryUpdate, updateDeliveries } from "./delivery.queries";
 import { publishNoticeUpdates } from "./notice-events";
 import { type BatchPlan, planDueJobs, type PlannedSend, toNoticeOwner } from "./plan-due-jobs";
 import { registerDeliverySweep } from "./register-delivery-sweep";
-import { computeRetryTime, LEASE_DURATION_MS } from "./retry-policy";
+import { computeLeaseEnd, computeRetryTime } from "./retry-policy";
+
+/** Larger than the mail concurrency, because most due mail jobs are only held or skipped. */
+const IDLE_BATCH_SIZE = 200;
 
 /** A channel that delivers through an external service. */
 export interface NoticeSender {
@@ -59,17 +62,23 @@ class DeliveryWorker {
 		const { channel, maxConcurrency } = this.sender;
 		const now = this.context.clock.now();
 		const inFlightSends = [...this.inFlight.keys()];
-		const urgentCount = inFlightSends.filter(({ merged }) => isUrgentKind(merged.primary.kind)).length;
+		const urgentCapacity = maxConcurrency - inFlightSends.filter(isUrgentSend).length;
+		const regularCapacity = maxConcurrency - inFlightSends.filter(isRegularSend).length;
 		const batch = await planDueJobs(this.context, transaction, {
 			channel,
 			now,
-			urgentLimit: Math.max(0, maxConcurrency - urgentCount),
-			regularLimit: Math.max(0, maxConcurrency - (inFlightSends.length - urgentCount)),
+			urgentLimit: urgentCapacity,
+			regularLimit: inFlightSends.length === 0 ? IDLE_BATCH_SIZE : regularCapacity,
 			inFlightNoticeIds: inFlightSends.flatMap(({ jobs }) => jobs.map(({ notice }) => notice.id)),
 		});
+		// Sends beyond the capacity stay due and are decided again in a later batch.
+		const sends = [
+			...batch.sends.filter(isUrgentSend).slice(0, urgentCapacity),
+			...batch.sends.filter(isRegularSend).slice(0, regularCapacity),
+		];
 
-		const leasedUntil = new Date(now.getTime() + LEASE_DURATION_MS);
-		const leases = batch.sends
+		const leasedUntil = computeLeaseEnd(this.context.limits, now);
+		const leases = sends
 			.flatMap(({ jobs }) => jobs)
 			.map(({ notice, releasedAt }): DeliveryUpdate => ({
 				noticeId: notice.id,
@@ -84,7 +93,7 @@ class DeliveryWorker {
 			transaction,
 			statusChanges.map(({ group }) => toNoticeOwner(group)),
 		);
-		return batch;
+		return { ...batch, sends };
 	}
 
 	private async runSend(send: PlannedSend): Promise<void> {
@@ -134,4 +143,12 @@ class DeliveryWorker {
 		}
 		this.runningFlush = undefined;
 	}
+}
+
+function isUrgentSend({ merged }: PlannedSend): boolean {
+	return isUrgentKind(merged.primary.kind);
+}
+
+function isRegularSend(send: PlannedSend): boolean {
+	return !isUrgentSend(send);
 }

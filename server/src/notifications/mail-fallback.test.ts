@@ -12,7 +12,9 @@ import {
 } from "@crewlark/test/support/notice-fixtures";
 import { setUpTestServer } from "@crewlark/test/support/set-up-test-server";
 import { sendTestMessage } from "@crewlark/test/support/test-messages";
+import { cancelTrip } from "@crewlark/test/support/trip-fixtures";
 import { beforeAll, describe, expect, onTestFinished, test } from "vitest";
+import { mailSender } from "./mail-sender";
 
 describe("with a gateway", () => {
 	const server = setUpTestServer({ now: QUIET_INSTANT });
@@ -96,6 +98,26 @@ describe("with a gateway", () => {
 		server.mailbox.setMode("accept");
 		server.clock.advance(9 * SECOND_MS);
 		expect(await listSettledMails(server, pilot)).toHaveLength(1);
+	});
+});
+
+describe("with a hanging SMTP server", () => {
+	// Longer than the test timeout, so that the test fails when a send waits for a hanging one.
+	const server = setUpTestServer({ limits: { smtpTimeoutMs: 10 * MINUTE_MS } });
+
+	test("an urgent mail starts while regular mails hang at full concurrency", async () => {
+		onTestFinished(() => server.mailbox.close());
+		server.mailbox.setMode("hang");
+		const admin = await server.createUser("admin");
+		const pilot = await server.createUser("contractor");
+		const listLeasedMails = (urgent) =>
+			server.database.query("select from private.deliveries where leased_until is not null and urgent = $1", [urgent]);
+		const { trip } = await offerNewTrip(server, admin, pilot);
+		for (let index = 0; index < mailSender.maxConcurrency; index++) await offerNewTrip(server, admin, pilot);
+		await expect.poll(() => listLeasedMails(false)).toHaveLength(mailSender.maxConcurrency);
+
+		await cancelTrip(admin, trip);
+		await expect.poll(() => listLeasedMails(true)).toHaveLength(1);
 	});
 });
 

@@ -5,7 +5,7 @@ import { registerSweepJob } from "../core/sweep-job";
 import { recordError } from "../diagnostics/record-error";
 import { callGateway } from "./call-gateway";
 import type { PushDevice } from "./push-gateway";
-import { computeRetryTime, LEASE_DURATION_MS } from "./retry-policy";
+import { computeLeaseEnd, computeRetryTime } from "./retry-policy";
 
 const BATCH_SIZE = 50;
 
@@ -30,10 +30,10 @@ export function registerTokenJob(app: FastifyInstance, context: ServerContext): 
 	});
 }
 
-async function claimTokenJobs({ database, clock }: ServerContext): Promise<TokenJob[]> {
+async function claimTokenJobs({ database, clock, limits }: ServerContext): Promise<TokenJob[]> {
 	const now = clock.now();
 	const { rows } = await sql<TokenJob>`
-		update private.token_jobs as job set due_at = ${new Date(now.getTime() + LEASE_DURATION_MS)}
+		update private.token_jobs as job set due_at = ${computeLeaseEnd(limits, now)}
 		where job.id = any (array(
 			select id from private.token_jobs where due_at <= ${now} order by id limit ${BATCH_SIZE} for update skip locked))
 		returning job.id, job.token_id, job.operation, job.failure_count,
