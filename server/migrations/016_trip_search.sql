@@ -11,7 +11,8 @@ create index trips_code_search_idx on trips using gin (app.to_suffix_vector(matc
 -- text search operator is not leakproof, so PostgreSQL would not use the index under a row policy.
 create function app.search_trips(search_key text)
 returns table (id uuid, status text, start_at timestamptz, end_at timestamptz, start_date date, end_date date)
-language plpgsql stable security definer set search_path = public, pg_temp as $$
+-- Starting a parallel worker takes longer than the search.
+language plpgsql stable security definer set search_path = public, pg_temp set max_parallel_workers_per_gather = 0 as $$
 begin
 	perform private.assert_caller_role('admin', 'developer');
 	if search_key !~ '^[A-Z0-9]+$' then

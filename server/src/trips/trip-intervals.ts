@@ -5,11 +5,17 @@ import { type RawBuilder, sql } from "kysely";
 // Conditions on `trips as trip`. Lists are ordered by start_at, so each condition on a trip's end has a
 // redundant bound on start_at that keeps the index scan away from unrelated history.
 
-/** A lower bound on start_at that holds for every trip that ends at or after `instant`. */
-export function buildStartBound(instant: Date | RawBuilder<unknown>): RawBuilder<unknown> {
+/** The subquery hides `instant` from the planner, which then reuses one generic plan instead of planning each call. */
+export function buildOpaqueInstant(instant: Date | RawBuilder<unknown>): RawBuilder<unknown> {
+	return sql`(select ${instant}::timestamptz)`;
+}
+
+/** A lower bound on start_at that holds for every trip that ends at or after `earliestEnd`. */
+export function buildStartBound(earliestEnd: Date | RawBuilder<unknown>): RawBuilder<unknown> {
+	const instant = buildOpaqueInstant(earliestEnd);
 	// The interval must equal the one in trips_long_idx. OFFSET 0 keeps min() from scanning trips_start_idx.
 	return sql`trip.start_at >= (
-		select least(${instant}::timestamptz - interval '336 hours', min(start_at))
+		select least(${instant} - interval '336 hours', min(start_at))
 		from (select start_at from trips where end_at - start_at > interval '336 hours' and end_at >= ${instant} offset 0) as long_trip)`;
 }
 

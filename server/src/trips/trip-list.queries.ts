@@ -8,6 +8,7 @@ import type { RouteRequest } from "../http/router";
 import { buildAttentionJson, buildNeedsAttention } from "./attention.queries";
 import {
 	buildIsCurrent,
+	buildOpaqueInstant,
 	buildStartBound,
 	getAutoCompleteCutoff,
 	getInstantAfterDate,
@@ -47,9 +48,10 @@ function buildFilteredPageIds(role: Role, filter: TripFilter, now: Date): RawBui
 	const earliestEnd = getEarliestEnd(filter, now);
 	const selectTrips = (extraConditions: TripSelection["conditions"]): TripSelection => ({
 		conditions: [
-			status && sql`trip.status = ${status}`,
-			from && sql`trip.end_date >= ${from}`,
-			to && sql`trip.start_date <= ${to}`,
+			// The subqueries hide the values from the planner, as in buildOpaqueInstant.
+			status && sql`trip.status = (select ${status}::text)`,
+			from && sql`trip.end_date >= (select ${from}::date)`,
+			to && sql`trip.start_date <= (select ${to}::date)`,
 			period === "current" && buildIsCurrent(now),
 			period === "past" && sql`not ${buildIsCurrent(now)}`,
 			attention && (role === "contractor" ? sql`false` : buildNeedsAttention(now)),
@@ -72,7 +74,7 @@ function buildFilteredPageIds(role: Role, filter: TripFilter, now: Date): RawBui
 	}
 	const selection = selectTrips([
 		earliestEnd && buildStartBound(earliestEnd),
-		to && sql`trip.start_at < ${getInstantAfterDate(to)}`,
+		to && sql`trip.start_at < ${buildOpaqueInstant(getInstantAfterDate(to))}`,
 		// A trip that was delayed while in progress can be completed before its start.
 		period === "past" &&
 			sql`trip.start_at <= (select greatest(${now}, max(start_at)) from trips where status = 'completed')`,

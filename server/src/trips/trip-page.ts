@@ -2,6 +2,7 @@ import { idSchema, instantSchema, type Page } from "@crewlark/domain/api/common.
 import { type RawBuilder, sql } from "kysely";
 import { z } from "zod";
 import { buildPageQuery, decodeCursor, joinConditions } from "../database/pagination";
+import { buildOpaqueInstant } from "./trip-intervals";
 
 const startCursorSchema = z.tuple([instantSchema, idSchema]);
 
@@ -17,7 +18,8 @@ export interface TripSelection {
 export function buildSelectionClauses({ conditions, isDescending, cursor }: TripSelection): RawBuilder<unknown> {
 	const sortKey = decodeCursor(cursor, startCursorSchema);
 	const comparison = isDescending ? sql`<` : sql`>`;
-	const isAfterCursor = sortKey && sql`(trip.start_at, trip.id) ${comparison} (${new Date(sortKey[0])}, ${sortKey[1]})`;
+	const isAfterCursor =
+		sortKey && sql`(trip.start_at, trip.id) ${comparison} (${buildOpaqueInstant(new Date(sortKey[0]))}, ${sortKey[1]})`;
 	return sql`where ${joinConditions([...conditions, isAfterCursor])} ${buildStartOrder(isDescending)}`;
 }
 
