@@ -28,16 +28,20 @@ export default defineConfig(
 	js.configs.recommended,
 	tseslint.configs.recommended,
 	{
-		languageOptions: { globals: globals.node },
-		rules: { eqeqeq: "error", "no-nested-ternary": "error" },
-	},
-	{
 		files: ["**/*.{ts,tsx}"],
 		ignores: TEST_FILES,
 		extends: [tseslint.configs.recommendedTypeChecked],
 		languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
 		rules: {
 			"@typescript-eslint/switch-exhaustiveness-check": ["error", { considerDefaultExhaustiveForUnions: true }],
+		},
+	},
+	{
+		languageOptions: { globals: globals.node },
+		rules: {
+			eqeqeq: "error",
+			"no-nested-ternary": "error",
+			"@typescript-eslint/no-unused-vars": ["error", { ignoreRestSiblings: true }],
 		},
 	},
 	{

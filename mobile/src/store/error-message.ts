@@ -1,0 +1,9 @@
+import { ApiError } from "@crewlark/domain/api/api-error";
+import { NetworkError } from "../services/api.service";
+
+/** Returns user-facing text for any thrown value. */
+export function getErrorMessage(error: unknown): string {
+	return error instanceof ApiError || error instanceof NetworkError
+		? error.message
+		: "Something went wrong. Try again.";
+}

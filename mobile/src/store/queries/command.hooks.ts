@@ -1,0 +1,40 @@
+import type { Api } from "@crewlark/domain/api/api";
+import { type QueryKey, useMutation, type UseMutationResult } from "@tanstack/react-query";
+import { NetworkError } from "../../services/api.service";
+import { useSession } from "../session/session.hooks";
+
+interface CommandOptions<Input, Result> {
+	sendCommand: (api: Api, input: Input) => Promise<Result>;
+	/**
+	 * Runs when the response is lost. Rereads the server's state and resolves to the result if the command
+	 * was applied, or to undefined if it was not.
+	 */
+	findAppliedResult?: (api: Api, input: Input) => Promise<Result | undefined>;
+	/** Refetched after success and after failure, because a rejection usually means that the cached data is stale. */
+	getAffectedKeys: (input: Input) => readonly QueryKey[];
+	onSuccess?: (result: Result, input: Input) => void;
+}
+
+/** A write to the server. It is sent once and is never queued or replayed. */
+export function useCommand<Input = void, Result = unknown>({
+	sendCommand,
+	findAppliedResult,
+	getAffectedKeys,
+	onSuccess,
+}: CommandOptions<Input, Result>): UseMutationResult<Result, Error, Input> {
+	const { api, refreshQueries } = useSession();
+	return useMutation({
+		async mutationFn(input: Input) {
+			try {
+				return await sendCommand(api, input);
+			} catch (error) {
+				if (!(error instanceof NetworkError)) throw error;
+				const appliedResult = await findAppliedResult?.(api, input);
+				if (appliedResult === undefined) throw error;
+				return appliedResult;
+			}
+		},
+		onSuccess,
+		onSettled: (_result, _error, input) => refreshQueries(getAffectedKeys(input)),
+	});
+}

@@ -1,0 +1,3 @@
+export function usePendingOfferCount(): number {
+	return 0;
+}

@@ -1,0 +1,3 @@
+export function useDeletionRequestCount(): number {
+	return 0;
+}
