@@ -1,0 +1,70 @@
+import { Button as KitButton } from "@ui-kitten/components";
+import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import type { ColorName } from "../model/colors.model";
+import { SPACING } from "../model/metrics.model";
+import { Icon, type IconName } from "./icon.component";
+import { Text } from "./text.component";
+import { useColors } from "./theme.hooks";
+
+const LABEL_COLORS = { filled: "onPrimary", outline: "primary", ghost: "primary", danger: "onDanger" } satisfies Record<
+	string,
+	ColorName
+>;
+
+export interface ButtonProps {
+	label: string;
+	onPress: () => void;
+	/** One `filled` button per screen or card. `danger` is for destructive actions only. */
+	appearance?: keyof typeof LABEL_COLORS;
+	size?: "medium" | "small";
+	icon?: IconName;
+	disabled?: boolean;
+	/** Shows a spinner and ignores presses. */
+	loading?: boolean;
+	"aria-label"?: string;
+	style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+	label,
+	onPress,
+	appearance = "filled",
+	size = "medium",
+	icon,
+	disabled,
+	loading,
+	style,
+	...props
+}: ButtonProps) {
+	const colors = useColors();
+	const labelColor = disabled ? "textMuted" : LABEL_COLORS[appearance];
+	return (
+		<KitButton
+			role="button"
+			aria-label={props["aria-label"] ?? label}
+			aria-busy={loading}
+			appearance={appearance}
+			size={size}
+			disabled={disabled}
+			hitSlop={size === "small" ? SPACING.xs : undefined}
+			onPress={loading ? undefined : () => onPress()}
+			style={style}
+		>
+			<>
+				{loading && <ActivityIndicator aria-hidden size="small" color={colors[labelColor]} />}
+				{icon && !loading && <Icon name={icon} size={18} color={labelColor} />}
+				<Text
+					variant={size === "small" ? "secondary" : "body"}
+					weight="bold"
+					color={labelColor}
+					align="center"
+					style={styles.label}
+				>
+					{label}
+				</Text>
+			</>
+		</KitButton>
+	);
+}
+
+const styles = StyleSheet.create({ label: { flexShrink: 1 } });

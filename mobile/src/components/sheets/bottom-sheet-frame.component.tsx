@@ -1,0 +1,107 @@
+import BottomSheet, { BottomSheetView, useBottomSheet } from "@gorhom/bottom-sheet";
+import { type ReactNode, useState } from "react";
+import { Keyboard, useWindowDimensions, View, type ViewProps } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from "../../model/metrics.model";
+import { createRequiredContext } from "../../store/required-context";
+import { IsInBottomSheetContext } from "../fields/text-input.component";
+import { createThemedStyles } from "../theme.hooks";
+import { SheetHeader, type SheetHeaderProps } from "./sheet-header.component";
+
+const ANIMATION_CONFIG = { duration: 220 };
+const ESTIMATED_HANDLE_HEIGHT = 64;
+
+export interface SheetFrameProps {
+	header: SheetHeaderProps;
+	tall: boolean;
+	canDismissByGesture: boolean;
+	children: ReactNode;
+}
+
+/** The library renders the handle itself, so its data arrives by context. */
+const [HandleContext, useHandle] = createRequiredContext<{
+	header: SheetHeaderProps;
+	onHeightChange: (height: number) => void;
+}>("HandleContext");
+
+export function BottomSheetFrame({ header, tall, canDismissByGesture, children }: SheetFrameProps) {
+	const window = useWindowDimensions();
+	const insets = useSafeAreaInsets();
+	const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+	const [handleHeight, setHandleHeight] = useState(ESTIMATED_HANDLE_HEIGHT);
+	const topInset = insets.top + SPACING.md;
+	const maxHeight = window.height - topInset - handleHeight - keyboardHeight;
+
+	return (
+		<HandleContext value={{ header, onHeightChange: setHandleHeight }}>
+			<BottomSheet
+				// The defaults would merge the content into one adjustable element for screen readers.
+				accessible={false}
+				accessibilityRole={null}
+				accessibilityLabel={null}
+				animationConfigs={ANIMATION_CONFIG}
+				enablePanDownToClose={canDismissByGesture}
+				// Only the handle drags, so lists and picker wheels keep their own gestures.
+				enableContentPanningGesture={false}
+				keyboardBlurBehavior="restore"
+				topInset={topInset}
+				handleComponent={Handle}
+				backgroundComponent={Background}
+				style={{ marginHorizontal: Math.max(insets.left, insets.right, (window.width - MAX_CONTENT_WIDTH) / 2) }}
+				onClose={header.onClose}
+			>
+				<BottomSheetView>
+					<View
+						style={{
+							maxHeight,
+							height: tall ? maxHeight : undefined,
+							paddingBottom: keyboardHeight > 0 ? 0 : insets.bottom,
+						}}
+					>
+						<IsInBottomSheetContext value>{children}</IsInBottomSheetContext>
+					</View>
+				</BottomSheetView>
+			</BottomSheet>
+		</HandleContext>
+	);
+}
+
+function Handle() {
+	const styles = useStyles();
+	const { header, onHeightChange } = useHandle();
+	const sheet = useBottomSheet();
+	return (
+		<View onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}>
+			<View style={styles.grabber} />
+			<SheetHeader
+				{...header}
+				onClose={() => {
+					Keyboard.dismiss();
+					sheet.forceClose();
+				}}
+			/>
+		</View>
+	);
+}
+
+function Background({ style }: Pick<ViewProps, "style">) {
+	return <View style={[style, useStyles().background]} />;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+	background: {
+		backgroundColor: colors.surface,
+		borderTopLeftRadius: RADIUS.sheet,
+		borderTopRightRadius: RADIUS.sheet,
+	},
+	grabber: {
+		alignSelf: "center",
+		width: 40,
+		height: 4,
+		marginTop: SPACING.sm,
+		borderRadius: RADIUS.pill,
+		backgroundColor: colors.outline,
+		opacity: 0.5,
+	},
+}));

@@ -1,0 +1,69 @@
+import { type ReactNode, useContext } from "react";
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { SPACING } from "../../model/metrics.model";
+import { useBackHandler } from "../back-handler.hooks";
+import { Pane } from "../screen/pane.component";
+import { createThemedStyles, useWindowLayout } from "../theme.hooks";
+import { BottomSheetFrame } from "./bottom-sheet-frame.component";
+import { CenteredSheetFrame } from "./centered-sheet-frame.component";
+import type { SheetHeaderProps } from "./sheet-header.component";
+import { IsSheetVisibleContext } from "./sheet-host.component";
+
+interface SheetProps extends SheetHeaderProps {
+	/** Takes the full height and leaves padding and scrolling to `children`, for a searchable list. */
+	tall?: boolean;
+	/** Stops a tap on the backdrop or a swipe from discarding typed text. The close button still works. */
+	hasUnsavedInput?: boolean;
+	/** Pinned below the content. */
+	footer?: ReactNode;
+	children?: ReactNode;
+}
+
+/** A bottom sheet on phones and a centred panel on tablets. Render it in a component wrapped by `createSheet`. */
+export function Sheet({ tall = false, hasUnsavedInput = false, footer, children, ...header }: SheetProps) {
+	const styles = useStyles();
+	const Frame = useWindowLayout().hasTwoPanes ? CenteredSheetFrame : BottomSheetFrame;
+	useBackHandler(useContext(IsSheetVisibleContext), header.onClose);
+
+	return (
+		<View
+			role="dialog"
+			aria-modal
+			aria-label={header.title}
+			onAccessibilityEscape={header.onClose}
+			style={StyleSheet.absoluteFill}
+		>
+			<Pressable
+				aria-hidden
+				tabIndex={-1}
+				onPress={() => (hasUnsavedInput ? Keyboard.dismiss() : header.onClose())}
+				style={[StyleSheet.absoluteFill, styles.backdrop]}
+			/>
+			<Frame header={header} tall={tall} canDismissByGesture={!hasUnsavedInput}>
+				<Pane innerEdges={["top", "right", "bottom", "left"]} gutter={SPACING.lg}>
+					{tall ? (
+						<View style={styles.tallContent}>{children}</View>
+					) : (
+						<ScrollView
+							keyboardShouldPersistTaps="handled"
+							alwaysBounceVertical={false}
+							style={styles.scroll}
+							contentContainerStyle={styles.content}
+						>
+							{children}
+						</ScrollView>
+					)}
+					{Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+				</Pane>
+			</Frame>
+		</View>
+	);
+}
+
+const useStyles = createThemedStyles((colors) => ({
+	backdrop: { backgroundColor: colors.scrim },
+	tallContent: { flex: 1 },
+	scroll: { flexGrow: 0 },
+	content: { gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.sm },
+	footer: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.sm },
+}));

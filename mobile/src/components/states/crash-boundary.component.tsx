@@ -1,0 +1,49 @@
+import { MAX_ERROR_MESSAGE_LENGTH } from "@crewlark/domain/diagnostics/diagnostics.schema";
+import type { ErrorInfo, ReactNode } from "react";
+import { ErrorBoundary } from "react-error-boundary";
+import { View } from "react-native";
+import { useApi, useServices } from "../../store/session/session.hooks";
+import { createThemedStyles } from "../theme.hooks";
+import { EmptyState } from "./empty-state.component";
+
+interface CrashBoundaryProps {
+	/** Leaves the crashed screen. Without it, the action renders `children` again. */
+	onGoBack?: () => void;
+	children: ReactNode;
+}
+
+/** Replaces a crashed screen with a recovery action, and reports the crash to the recent-errors list. */
+export function CrashBoundary({ onGoBack, children }: CrashBoundaryProps) {
+	const styles = useStyles();
+	const api = useApi();
+	const { device } = useServices();
+
+	function reportCrash(error: unknown, { componentStack }: ErrorInfo): void {
+		const componentNames = componentStack?.match(/(?<=^\s*(?:at|in) )\w+/gm)?.slice(0, 5) ?? [];
+		const message = `${String(error)} in ${componentNames.join(" < ")}, app ${device.appVersion}`;
+		// A report that cannot be sent is dropped: it must not cause a second error.
+		api.reportAppCrash({ body: { message: message.slice(0, MAX_ERROR_MESSAGE_LENGTH) } }).catch(() => undefined);
+	}
+
+	return (
+		<ErrorBoundary
+			onError={reportCrash}
+			fallbackRender={({ resetErrorBoundary }) => (
+				<View style={styles.fallback}>
+					<EmptyState
+						icon="construct-outline"
+						title="This screen stopped working"
+						description="Everything that you saved is safe."
+						action={
+							onGoBack ? { label: "Go back", onPress: onGoBack } : { label: "Try again", onPress: resetErrorBoundary }
+						}
+					/>
+				</View>
+			)}
+		>
+			{children}
+		</ErrorBoundary>
+	);
+}
+
+const useStyles = createThemedStyles((colors) => ({ fallback: { flex: 1, backgroundColor: colors.canvas } }));
