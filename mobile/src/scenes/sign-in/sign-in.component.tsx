@@ -1,0 +1,33 @@
+import { useState } from "react";
+import { SignInLayout } from "../../layouts/sign-in/sign-in";
+import { CodeForm } from "../../layouts/sign-in/sign-in/extra/code-form.component";
+import { EmailForm } from "../../layouts/sign-in/sign-in/extra/email-form.component";
+import { useSessionManager } from "../../store/session/session.hooks";
+
+export function SignInScene({ wasSessionRejected }: { wasSessionRejected: boolean }) {
+	const sessionManager = useSessionManager();
+	const [{ email, step }, setProgress] = useState<{ email: string; step: "email" | "code" }>({
+		email: "",
+		step: "email",
+	});
+
+	async function requestCode(address: string): Promise<void> {
+		await sessionManager.publicApi.requestCode({ body: { email: address } });
+		setProgress({ email: address, step: "code" });
+	}
+
+	return (
+		<SignInLayout>
+			{step === "email" ? (
+				<EmailForm initialEmail={email} wasSessionRejected={wasSessionRejected} onSubmit={requestCode} />
+			) : (
+				<CodeForm
+					email={email}
+					onSubmit={(code) => sessionManager.signIn(email, code)}
+					onResend={() => requestCode(email)}
+					onChangeEmail={() => setProgress({ email, step: "email" })}
+				/>
+			)}
+		</SignInLayout>
+	);
+}
