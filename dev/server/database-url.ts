@@ -2,18 +2,18 @@ import { existsSync } from "node:fs";
 import { userInfo } from "node:os";
 import { parseDatabaseUrl } from "@crewlark/server/core/settings";
 
-const DEFAULT_DATABASE_NAME = "crewlark_dev";
+const MAINTENANCE_DATABASE_NAME = "postgres";
 
 /** Linux packages authenticate the current user without a password only on this socket. */
 const SOCKET_DIRECTORY = "/var/run/postgresql";
 
-/** Returns `DATABASE_URL`, or the development database on the local server as the current user. */
-export function getDatabaseUrl(): string {
+/** Returns `DATABASE_URL`, or `defaultDatabaseName` on the local server as the current user. */
+export function getDatabaseUrl(defaultDatabaseName: string): string {
 	const socketQuery = existsSync(`${SOCKET_DIRECTORY}/.s.PGSQL.5432`) ? `?host=${SOCKET_DIRECTORY}` : "";
 	const url = new URL(process.env.DATABASE_URL ? parseDatabaseUrl(process.env) : `postgres://localhost/${socketQuery}`);
 	if (!url.username && !url.searchParams.has("user"))
 		url.searchParams.set("user", process.env.PGUSER ?? userInfo().username);
-	if (url.pathname.length <= 1) url.pathname = DEFAULT_DATABASE_NAME;
+	if (url.pathname.length <= 1) url.pathname = defaultDatabaseName;
 	return url.href;
 }
 
@@ -25,5 +25,5 @@ export function replaceDatabaseName(databaseUrl: string, databaseName: string): 
 
 /** The database that `create database` and `drop database` are run from. */
 export function getMaintenanceUrl(): string {
-	return replaceDatabaseName(getDatabaseUrl(), "postgres");
+	return replaceDatabaseName(getDatabaseUrl(MAINTENANCE_DATABASE_NAME), MAINTENANCE_DATABASE_NAME);
 }

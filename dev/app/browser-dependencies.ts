@@ -1,0 +1,24 @@
+import type { AppDependencies } from "@crewlark/mobile/src/app/app.component";
+import { createAxiosTransport } from "@crewlark/mobile/src/services/axios-api.service";
+import { createWebSocketConnector } from "@crewlark/mobile/src/services/websocket.service";
+import { TextInput } from "react-native";
+import { enableScreens } from "react-native-screens";
+import { BrowserDateTimePicker } from "./browser-date-time-picker.component";
+import { browserDevice } from "./browser-device";
+import { browserSecureStorage, browserStorage } from "./browser-storage";
+
+export function createBrowserDependencies(serverUrl: string): AppDependencies {
+	// Hides inactive tabs, as on a phone. It is off by default in a browser.
+	enableScreens();
+	return {
+		services: {
+			sendRequest: createAxiosTransport(serverUrl),
+			// The development server turns the subprotocol into the bearer header.
+			openSocket: createWebSocketConnector(serverUrl, (url, accessToken) => new WebSocket(url, accessToken)),
+			storage: browserStorage,
+			secureStorage: browserSecureStorage,
+			device: browserDevice,
+		},
+		platformComponents: { DateTimePicker: BrowserDateTimePicker, SheetTextInput: TextInput },
+	};
+}

@@ -1,0 +1,16 @@
+import { type ChildProcess, spawn } from "node:child_process";
+import { createRequire } from "node:module";
+import { fileURLToPath } from "node:url";
+
+/** Runs the Expo CLI in the dev/ or mobile/ project, without network access or telemetry. */
+export function spawnExpo(
+	project: "dev" | "mobile",
+	args: string[],
+	environment: NodeJS.ProcessEnv = {},
+): ChildProcess {
+	return spawn(process.execPath, [createRequire(import.meta.url).resolve("expo/bin/cli"), ...args], {
+		cwd: fileURLToPath(new URL(`../../${project}`, import.meta.url)),
+		env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", ...environment },
+		stdio: ["ignore", "inherit", "inherit"],
+	});
+}

@@ -1,0 +1,44 @@
+import type { Settings } from "@crewlark/server/core/settings";
+import { migrateDatabase } from "@crewlark/server/database/migrations";
+import { withOwnerConnection } from "@crewlark/server/database/owner-connection";
+import pg from "pg";
+import { getMaintenanceUrl } from "./database-url";
+import { getSampleEmail } from "./sample-firm/people";
+import { seedSampleFirm } from "./sample-firm/seed-sample-firm";
+
+/** Creates and migrates the database. Only a database without users is seeded: with one admin when `startEmpty` is set. */
+export async function prepareDatabase(settings: Settings, { startEmpty }: { startEmpty: boolean }): Promise<void> {
+	await createDatabaseIfMissing(decodeURIComponent(new URL(settings.DATABASE_URL).pathname.slice(1)));
+	await migrateDatabase(settings.DATABASE_URL);
+
+	await withOwnerConnection(settings.DATABASE_URL, async (client) => {
+		const { rowCount } = await client.query("select from users limit 1");
+		if (rowCount) return;
+		if (startEmpty) {
+			await client.query("insert into users (name, email, role, created_at) values ($1, $2, 'admin', now())", [
+				"Dana Whitlock",
+				getSampleEmail("Dana Whitlock"),
+			]);
+		} else {
+			console.log("Creating the sample firm…");
+			await seedSampleFirm(settings, new Date());
+		}
+	});
+}
+
+/** The first two active users of each role and crew type. */
+export function listTestLogins(settings: Settings) {
+	return withOwnerConnection(settings.DATABASE_URL, async (client) => {
+		const { rows } = await client.query<{ label: string; emails: string[] }>(`
+			select replace(coalesce(crew_type, role), '_', ' ') as label, (array_agg(email order by phone))[:2] as emails
+			from users where active group by role, crew_type order by role, crew_type desc`);
+		return rows;
+	});
+}
+
+function createDatabaseIfMissing(databaseName: string): Promise<void> {
+	return withOwnerConnection(getMaintenanceUrl(), async (client) => {
+		const { rowCount } = await client.query("select from pg_database where datname = $1", [databaseName]);
+		if (!rowCount) await client.query(`create database ${pg.escapeIdentifier(databaseName)}`);
+	});
+}
