@@ -50,8 +50,7 @@ export async function createEmptyDatabase(templateName = "template0") {
 	};
 }
 
-export async function createMigratedDatabase(): Promise<TestDatabase> {
-	const templateName = process.env[TEMPLATE_VARIABLE];
+export async function createMigratedDatabase(templateName = process.env[TEMPLATE_VARIABLE]): Promise<TestDatabase> {
 	const database = await createEmptyDatabase(templateName);
 	try {
 		if (!templateName) await migrateDatabase(database.url);

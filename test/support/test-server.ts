@@ -17,6 +17,8 @@ export interface TestServerOptions {
 	limits?: Partial<Limits>;
 	/** Replaces the in-memory gateway. Null runs the server without a gateway. */
 	createPushGateway?: PushGatewayFactory | null;
+	/** The database to copy. Defaults to the empty, migrated template. */
+	templateName?: string;
 	/** Another test server whose database, clock, mailbox and gateway this one shares. */
 	peer?: { database: TestDatabase; clock: TestClock; mailbox: TestMailbox; pushGateway: MemoryPushGateway };
 }
@@ -33,8 +35,8 @@ export function buildServerEnvironment(database: { url: string }, mailbox: { url
 }
 
 /** Starts the real server in this process, on a free loopback port, with its own database and SMTP server. */
-export async function startTestServer({ now, limits, createPushGateway, peer }: TestServerOptions = {}) {
-	const database = peer?.database ?? (await createMigratedDatabase());
+export async function startTestServer({ now, limits, createPushGateway, templateName, peer }: TestServerOptions = {}) {
+	const database = peer?.database ?? (await createMigratedDatabase(templateName));
 	const mailbox = peer?.mailbox ?? (await startTestMailbox());
 	const clock = peer?.clock ?? new TestClock();
 	const pushGateway = peer?.pushGateway ?? new MemoryPushGateway();

@@ -1,0 +1,19 @@
+import { defineConfig } from "@playwright/test";
+import { getChromiumLaunchOptions } from "./support/chromium";
+
+export default defineConfig({
+	globalSetup: "./support/global-setup.ts",
+	outputDir: "../../test-results",
+	reporter: "list",
+	fullyParallel: true,
+	forbidOnly: true,
+	workers: 2,
+	timeout: 120_000,
+	expect: { timeout: 15_000 },
+	use: { launchOptions: getChromiumLaunchOptions(), actionTimeout: 15_000, screenshot: "only-on-failure" },
+	projects: [
+		{ name: "journeys", testMatch: "**/*.spec.ts" },
+		{ name: "accessibility", testMatch: "screens/*.screens.ts" },
+		{ name: "screenshots", testMatch: "screens/*.screens.ts" },
+	],
+});
