@@ -20,6 +20,14 @@ test("pages list each entry once, newest first", async () => {
 	expect(lastPage).toMatchObject({ items: [{ action: "user.invited" }], nextCursor: null });
 });
 
+test("the entity filter applies by itself and with the actor filter", async () => {
+	await createAdminWithEntries(["aircraft.created", "user.updated"]);
+	const admin = await createAdminWithEntries(["aircraft.retired", "user.updated"]);
+	const listActions = async (query) => (await admin.api.listAuditEntries({ query })).items.map(({ action }) => action);
+	expect(await listActions({ entity: "aircraft" })).toEqual(["aircraft.retired", "aircraft.created"]);
+	expect(await listActions({ entity: "aircraft", actorId: admin.id })).toEqual(["aircraft.retired"]);
+});
+
 test("a malformed cursor is rejected with 400", async () => {
 	const admin = await server.createUser("admin");
 	await expect(admin.api.listAuditEntries({ query: { cursor: "zz" } })).rejects.toMatchObject({ status: 400 });

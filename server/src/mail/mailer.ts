@@ -18,10 +18,19 @@ export function createMailer(
 	{ SMTP_URL, MAIL_FROM }: Pick<Settings, "SMTP_URL" | "MAIL_FROM">,
 	timeoutMs: number,
 ): Mailer {
-	// The URL is not passed to nodemailer, because its query string could then switch TLS off.
-	const url = new URL(SMTP_URL);
+	const transport = createTransport(buildTransportOptions(SMTP_URL, timeoutMs));
+	return {
+		async sendMail(mail) {
+			await transport.sendMail({ ...mail, from: MAIL_FROM });
+		},
+	};
+}
+
+/** `smtpUrl` is not passed to nodemailer, because its query string could then switch TLS off. */
+export function buildTransportOptions(smtpUrl: string, timeoutMs: number) {
+	const url = new URL(smtpUrl);
 	const host = url.hostname.replace(/^\[|\]$/g, "");
-	const transport = createTransport({
+	return {
 		host,
 		port: url.port ? Number(url.port) : undefined,
 		secure: url.protocol === "smtps:",
@@ -31,11 +40,6 @@ export function createMailer(
 		connectionTimeout: timeoutMs,
 		greetingTimeout: timeoutMs,
 		socketTimeout: timeoutMs,
-	});
-	return {
-		async sendMail(mail) {
-			await transport.sendMail({ ...mail, from: MAIL_FROM });
-		},
 	};
 }
 
