@@ -1,6 +1,6 @@
-import { ScreenHeader } from "../../components/screen/screen-header.component";
-import { Screen } from "../../components/screen/screen.component";
+import type { StackSceneProps } from "../../model/routes.model";
+import { TripDetailPane } from "./trip-detail-pane.component";
 
-export function TripDetailScene() {
-	return <Screen header={<ScreenHeader title="TripDetail" />}>{null}</Screen>;
+export function TripDetailScene({ navigation, route }: StackSceneProps<"TripDetail">) {
+	return <TripDetailPane {...route.params} onClose={() => navigation.goBack()} />;
 }
