@@ -80,25 +80,28 @@ export interface LegDelay {
 	includeLaterLegs: boolean;
 }
 
+export function isLegDelayed(index: number, { legIndex, includeLaterLegs }: LegDelay): boolean {
+	return index === legIndex || (includeLaterLegs && index > legIndex);
+}
+
 /** Keeps the length of each leg. A resulting overlap with a leg that did not move is left for `resolveLegs` to report. */
-export function delayLegs(
-	legInputs: readonly LegInput[],
-	{ legIndex, delayMs, includeLaterLegs }: LegDelay,
-	findAirport: FindAirport,
-): LegEditResult {
+export function shiftLegs(legs: readonly ResolvedLeg[], delay: LegDelay): ResolvedLeg[] {
+	return legs.map((leg, index) => {
+		if (!isLegDelayed(index, delay)) return leg;
+		return {
+			...leg,
+			departAt: addMilliseconds(leg.departAt, delay.delayMs),
+			arriveAt: addMilliseconds(leg.arriveAt, delay.delayMs),
+		};
+	});
+}
+
+/** Applies `shiftLegs` to legs in wall time. */
+export function delayLegs(legInputs: readonly LegInput[], delay: LegDelay, findAirport: FindAirport): LegEditResult {
 	// Connections are not checked, so that a second delay can repair an overlap that the first one caused.
 	const resolution = resolveLegs(legInputs, findAirport, { checkConnections: false });
 	if (!resolution.success) return resolution;
-	const legs = resolution.legs.map((leg, index) => {
-		const isDelayed = index === legIndex || (includeLaterLegs && index > legIndex);
-		if (!isDelayed) return leg;
-		return {
-			...leg,
-			departAt: addMilliseconds(leg.departAt, delayMs),
-			arriveAt: addMilliseconds(leg.arriveAt, delayMs),
-		};
-	});
-	return { success: true, legs: legs.map(toLegInput) };
+	return { success: true, legs: shiftLegs(resolution.legs, delay).map(toLegInput) };
 }
 
 function createTemplate(
