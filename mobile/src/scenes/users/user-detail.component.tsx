@@ -1,6 +1,7 @@
-import { ScreenHeader } from "../../components/screen/screen-header.component";
-import { Screen } from "../../components/screen/screen.component";
+import type { StackSceneProps } from "../../model/routes.model";
+import { UserDetailPane } from "./user-detail-pane.component";
 
-export function UserDetailScene() {
-	return <Screen header={<ScreenHeader title="UserDetail" />}>{null}</Screen>;
+export function UserDetailScene({ route, navigation }: StackSceneProps<"UserDetail">) {
+	const { userId } = route.params;
+	return <UserDetailPane key={userId} userId={userId} onClose={() => navigation.goBack()} />;
 }

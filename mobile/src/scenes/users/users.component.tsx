@@ -1,6 +1,99 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { Banner } from "../../components/banner.component";
+import { Button } from "../../components/button.component";
+import { SearchField } from "../../components/fields/search-field.component";
 import { ScreenHeader } from "../../components/screen/screen-header.component";
 import { Screen } from "../../components/screen/screen.component";
+import { SplitView, useDetailSelection } from "../../components/screen/split-view.component";
+import { EmptyState } from "../../components/states/empty-state.component";
+import { UserListLayout } from "../../layouts/users/user-list";
+import { InviteUserSheet } from "../../layouts/users/user-list/extra/invite-user-sheet.component";
+import { UserFilterBar } from "../../layouts/users/user-list/extra/user-filter-bar.component";
+import { SPACING } from "../../model/metrics.model";
+import { formatCount } from "../../model/plural.model";
+import type { UserFilters } from "../../model/user-filters.model";
+import { useDeletionRequestCount } from "../../store/users/deletion-request-count.hooks";
+import { useUserList } from "../../store/users/user.hooks";
+import { UserDetailPane } from "./user-detail-pane.component";
 
 export function UsersScene() {
-	return <Screen header={<ScreenHeader title="Users" />}>{null}</Screen>;
+	const navigation = useNavigation();
+	const { selection, openDetail, closeDetail } = useDetailSelection((userId: string) =>
+		navigation.navigate("UserDetail", { userId }),
+	);
+	return (
+		<SplitView
+			main={<UserListPane selectedUserId={selection} onOpenUser={openDetail} />}
+			detail={selection === null ? null : <UserDetailPane key={selection} userId={selection} onClose={closeDetail} />}
+			placeholder={
+				<EmptyState
+					icon="person-outline"
+					title="Select a person"
+					description="Their contact details and upcoming trips show here."
+				/>
+			}
+			onCloseDetail={closeDetail}
+		/>
+	);
 }
+
+function UserListPane({
+	selectedUserId,
+	onOpenUser,
+}: {
+	selectedUserId: string | null;
+	onOpenUser: (userId: string) => void;
+}) {
+	const [searchText, setSearchText] = useState("");
+	const [filters, setFilters] = useState<UserFilters>({});
+	const [isInviting, setIsInviting] = useState(false);
+	const query = useUserList(searchText, filters);
+	const deletionRequestCount = useDeletionRequestCount();
+
+	function replaceCriteria(nextFilters: UserFilters): void {
+		setSearchText("");
+		setFilters(nextFilters);
+	}
+
+	return (
+		<Screen
+			background="surface"
+			header={
+				<ScreenHeader
+					title="Users"
+					actions={
+						<Button size="small" icon="add" label="Invite" style={styles.invite} onPress={() => setIsInviting(true)} />
+					}
+				/>
+			}
+			toolbar={
+				<>
+					<SearchField label="Search name, e-mail or phone" value={searchText} onChangeText={setSearchText} />
+					<UserFilterBar filters={filters} onChange={setFilters} />
+				</>
+			}
+		>
+			{deletionRequestCount > 0 && !filters.deletionRequested && (
+				<Banner
+					flush
+					tone="warning"
+					icon="trash"
+					message={formatCount(deletionRequestCount, "deletion request")}
+					action={{ label: "Review", onPress: () => replaceCriteria({ deletionRequested: true }) }}
+				/>
+			)}
+			<UserListLayout
+				query={query}
+				selectedUserId={selectedUserId}
+				emptyTitle={filters.deletionRequested && deletionRequestCount === 0 ? "No deletion requests" : undefined}
+				onSelect={({ id }) => onOpenUser(id)}
+				onClearFilters={() => replaceCriteria({})}
+			/>
+			{isInviting && <InviteUserSheet onClose={() => setIsInviting(false)} />}
+		</Screen>
+	);
+}
+
+const styles = StyleSheet.create({ invite: { marginRight: SPACING.md } });

@@ -1,3 +1,12 @@
+import { useQuery } from "@tanstack/react-query";
+import { queryKeys } from "../queries/query-keys";
+import { useApi } from "../session/session.hooks";
+
 export function useDeletionRequestCount(): number {
-	return 0;
+	const api = useApi();
+	const { data } = useQuery({
+		queryKey: [...queryKeys.users, "deletionRequestCount"],
+		queryFn: () => api.countDeletionRequests(),
+	});
+	return data?.count ?? 0;
 }

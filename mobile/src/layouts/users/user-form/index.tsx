@@ -1,0 +1,117 @@
+import { ApiError } from "@crewlark/domain/api/api-error";
+import { invitationInputSchema } from "@crewlark/domain/users/user.schema";
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useState } from "react";
+import { Controller, useForm, useWatch } from "react-hook-form";
+import { Keyboard } from "react-native";
+import type { z } from "zod";
+import { Button } from "../../../components/button.component";
+import { FormTextField } from "../../../components/fields/form-text-field.component";
+import type { SheetHeaderProps } from "../../../components/sheets/sheet-header.component";
+import { Sheet } from "../../../components/sheets/sheet.component";
+import { CommandStatus } from "../../../components/states/command-status.component";
+import { useIsOffline } from "../../../store/session/session.hooks";
+import type { AccountValues } from "../../../store/users/user-commands.hooks";
+import { CrewTypeField, RoleField } from "./extra/role-fields.component";
+
+interface UserFormProps extends SheetHeaderProps {
+	defaultValues: z.input<typeof invitationInputSchema>;
+	emailHint?: string;
+	submitLabel: string;
+	/** The field errors of a rejection are shown on their fields. */
+	onSubmit: (values: AccountValues) => Promise<void>;
+}
+
+/** The sheet that invites or edits a user. Render it in a component wrapped by `createSheet`. */
+export function UserForm({ defaultValues, emailHint, submitLabel, onSubmit, ...header }: UserFormProps) {
+	const isOffline = useIsOffline();
+	const [submitError, setSubmitError] = useState<Error | null>(null);
+	const { control, formState, handleSubmit, setError, setFocus } = useForm({
+		resolver: zodResolver(invitationInputSchema),
+		defaultValues,
+	});
+	const isContractor = useWatch({ control, name: "role" }) === "contractor";
+
+	function showRejection(error: Error): void {
+		if (!(error instanceof ApiError && error.fields)) return setSubmitError(error);
+		for (const [field, message] of Object.entries(error.fields)) {
+			setError(field as keyof AccountValues, { message }, { shouldFocus: true });
+		}
+	}
+
+	const submitForm = handleSubmit((values) => {
+		setSubmitError(null);
+		return onSubmit({ ...values, crewType: isContractor ? values.crewType : null }).catch(showRejection);
+	});
+
+	return (
+		<Sheet
+			{...header}
+			hasUnsavedInput={formState.isDirty}
+			footer={
+				<>
+					<CommandStatus error={submitError} />
+					<Button
+						label={submitLabel}
+						loading={formState.isSubmitting}
+						disabled={isOffline}
+						onPress={() => {
+							// The keyboard would cover an error on the role or the crew type.
+							Keyboard.dismiss();
+							void submitForm();
+						}}
+					/>
+				</>
+			}
+		>
+			<FormTextField
+				control={control}
+				name="name"
+				label="Name"
+				autoCapitalize="words"
+				autoComplete="off"
+				autoCorrect={false}
+				enterKeyHint="next"
+				submitBehavior="submit"
+				onSubmitEditing={() => setFocus("email")}
+			/>
+			<FormTextField
+				control={control}
+				name="email"
+				label="E-mail"
+				hint={emailHint}
+				inputMode="email"
+				autoCapitalize="none"
+				autoComplete="off"
+				autoCorrect={false}
+				enterKeyHint="next"
+				submitBehavior="submit"
+				onSubmitEditing={() => setFocus("phone")}
+			/>
+			<FormTextField
+				control={control}
+				name="phone"
+				label="Phone"
+				placeholder="Optional, with country code"
+				inputMode="tel"
+				autoComplete="off"
+			/>
+			<Controller
+				control={control}
+				name="role"
+				render={({ field, fieldState }) => (
+					<RoleField value={field.value} error={fieldState.error?.message} onChange={field.onChange} />
+				)}
+			/>
+			{isContractor && (
+				<Controller
+					control={control}
+					name="crewType"
+					render={({ field, fieldState }) => (
+						<CrewTypeField value={field.value} error={fieldState.error?.message} onChange={field.onChange} />
+					)}
+				/>
+			)}
+		</Sheet>
+	);
+}
