@@ -1,6 +1,97 @@
+import { useNavigation } from "@react-navigation/native";
+import { useCallback, useState } from "react";
+import { Keyboard, StyleSheet } from "react-native";
+import { Button } from "../../components/button.component";
 import { ScreenHeader } from "../../components/screen/screen-header.component";
 import { Screen } from "../../components/screen/screen.component";
+import { SplitView, useDetailSelection } from "../../components/screen/split-view.component";
+import { EmptyState } from "../../components/states/empty-state.component";
+import { TripListLayout, type TripSelection } from "../../layouts/trips/trip-list";
+import { TripFilterBar } from "../../layouts/trips/trip-list/extra/trip-filter-bar.component";
+import { TripListEmptyState } from "../../layouts/trips/trip-list/extra/trip-list-empty-state.component";
+import { SPACING } from "../../model/metrics.model";
+import { DEFAULT_TRIP_FILTERS } from "../../model/trip-list.model";
+import { useSession } from "../../store/session/session.hooks";
+import { useAttentionCount, useTripList } from "../../store/trips/trip-list.hooks";
+import { InboxBell } from "../notifications/inbox-bell.component";
+import { TripDetailPane } from "./trip-detail-pane.component";
 
 export function TripsScene() {
-	return <Screen header={<ScreenHeader title="Trips" />}>{null}</Screen>;
+	const navigation = useNavigation();
+	const isReadOnly = useSession().user.role !== "admin";
+	const [filters, setFilters] = useState(DEFAULT_TRIP_FILTERS);
+	const query = useTripList(filters);
+	const attentionCount = useAttentionCount();
+	const { selection, selectionKey, selectTrip, closeDetail } = useTripSelection();
+	const loadedFilters = query.firstPage?.filters ?? filters;
+	const openEditor = () => navigation.navigate("TripEditor", { mode: "create" });
+
+	const header = isReadOnly ? (
+		<ScreenHeader title="Trips" />
+	) : (
+		<ScreenHeader
+			title="Trips"
+			leading={<InboxBell />}
+			actions={<Button size="small" icon="add" label="New trip" onPress={openEditor} style={styles.newTripButton} />}
+		/>
+	);
+
+	return (
+		<SplitView
+			main={
+				<Screen
+					header={header}
+					toolbar={<TripFilterBar filters={filters} attentionCount={attentionCount} onChange={setFilters} />}
+				>
+					<TripListLayout
+						// The result of new filters starts at the top.
+						key={JSON.stringify(loadedFilters)}
+						query={query}
+						selectedTripId={selection?.tripId}
+						isReadOnly={isReadOnly}
+						onSelect={selectTrip}
+						emptyState={
+							<TripListEmptyState
+								filters={loadedFilters}
+								isReadOnly={isReadOnly}
+								onCreateTrip={openEditor}
+								onClearFilters={() => setFilters(DEFAULT_TRIP_FILTERS)}
+							/>
+						}
+					/>
+				</Screen>
+			}
+			detail={selection && <TripDetailPane key={selectionKey} {...selection} onClose={closeDetail} />}
+			placeholder={
+				<EmptyState
+					icon="map-outline"
+					title="No trip selected"
+					description="A trip’s legs and crew show here when you select it."
+				/>
+			}
+			onCloseDetail={closeDetail}
+		/>
+	);
 }
+
+/** `selectionKey` changes on every selection, so that the trip already open can reopen its Assign crew sheet. */
+function useTripSelection() {
+	const navigation = useNavigation();
+	const pushDetailScreen = useCallback(
+		(params: TripSelection) => navigation.navigate("TripDetail", params),
+		[navigation],
+	);
+	const { selection, openDetail, closeDetail } = useDetailSelection(pushDetailScreen);
+	const [selectionKey, setSelectionKey] = useState(0);
+	const selectTrip = useCallback(
+		(nextSelection: TripSelection) => {
+			Keyboard.dismiss();
+			setSelectionKey((key) => key + 1);
+			openDetail(nextSelection);
+		},
+		[openDetail],
+	);
+	return { selection, selectionKey, selectTrip, closeDetail };
+}
+
+const styles = StyleSheet.create({ newTripButton: { marginRight: SPACING.md } });

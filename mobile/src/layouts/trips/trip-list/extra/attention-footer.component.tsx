@@ -1,0 +1,55 @@
+import { describeAttentionReason } from "@crewlark/domain/trips/trip-attention";
+import type { TripSummary } from "@crewlark/domain/trips/trip.schema";
+import type { CrewType } from "@crewlark/domain/users/user.schema";
+import { Icon } from "../../../../components/icon.component";
+import { Text } from "../../../../components/text.component";
+import { createThemedStyles } from "../../../../components/theme.hooks";
+import { Touchable } from "../../../../components/touchable.component";
+import { SPACING } from "../../../../model/metrics.model";
+import { findCrewTypeToAssign } from "../../../../model/trip-list.model";
+import { useClock } from "../../../../store/clock.hooks";
+
+interface AttentionFooterProps {
+	trip: TripSummary;
+	isReadOnly: boolean;
+	onPress: (assignCrewType: CrewType | undefined) => void;
+}
+
+/** States the most severe reason why `trip` needs attention, and leads to its fix. */
+export function AttentionFooter({ trip, isReadOnly, onPress }: AttentionFooterProps) {
+	const styles = useStyles();
+	const { now } = useClock();
+	const [reason, ...otherReasons] = trip.attention;
+	if (!reason) return null;
+	const assignCrewType = isReadOnly ? undefined : findCrewTypeToAssign(trip, now);
+
+	return (
+		<Touchable onPress={() => onPress(assignCrewType)} style={styles.footer}>
+			<Icon name="alert-circle" size={16} color="warning" />
+			<Text variant="secondary" weight="semibold" color="warning" style={styles.reason}>
+				{describeAttentionReason(reason)}
+			</Text>
+			{otherReasons.length > 0 && (
+				<Text variant="secondary" color="textMuted">
+					{`+${otherReasons.length} more`}
+				</Text>
+			)}
+			<Icon name="chevron-forward" size={16} />
+		</Touchable>
+	);
+}
+
+const useStyles = createThemedStyles((colors) => ({
+	footer: {
+		minHeight: 44,
+		flexDirection: "row",
+		alignItems: "center",
+		gap: 6,
+		paddingLeft: SPACING.lg,
+		paddingRight: SPACING.md,
+		paddingVertical: SPACING.sm,
+		borderTopWidth: 1,
+		borderTopColor: colors.divider,
+	},
+	reason: { flex: 1 },
+}));

@@ -1,0 +1,73 @@
+import type { Api } from "@crewlark/domain/api/api";
+import type { Page } from "@crewlark/domain/api/common.schema";
+import { checkSeatOffer } from "@crewlark/domain/assignments/assignment-actions";
+import { TRIP_STATUS_LABELS, TRIP_STATUSES, type TripSummary } from "@crewlark/domain/trips/trip.schema";
+import type { CrewType } from "@crewlark/domain/users/user.schema";
+import type { DateRange } from "./date-range.model";
+
+export const TRIP_CATEGORIES = ["all", "attention", ...TRIP_STATUSES, "past"] as const;
+export type TripCategory = (typeof TRIP_CATEGORIES)[number];
+
+export const TRIP_CATEGORY_LABELS: Record<TripCategory, string> = {
+	...TRIP_STATUS_LABELS,
+	all: "All",
+	attention: "Needs attention",
+	past: "Past",
+};
+
+export interface TripFilters {
+	category: TripCategory;
+	dateRange: DateRange | null;
+	searchText: string;
+}
+
+export const DEFAULT_TRIP_FILTERS: TripFilters = { category: "all", dateRange: null, searchText: "" };
+
+interface ListPosition {
+	period: "current" | "past";
+	cursor?: string;
+}
+
+export type ListedTrip = TripSummary & Pick<ListPosition, "period">;
+
+export interface TripListPage extends Page<ListedTrip> {
+	/** The filters that produced this page. The previous result stays on screen while new filters load. */
+	filters: TripFilters;
+}
+
+/** Pages through the current trips, soonest first, and then through the past trips, latest first. */
+export async function fetchTripListPage(
+	api: Pick<Api, "listTrips">,
+	filters: TripFilters,
+	pageCursor?: string,
+): Promise<TripListPage> {
+	const { category, dateRange, searchText } = filters;
+	const firstPosition: ListPosition = { period: category === "past" || category === "completed" ? "past" : "current" };
+	const position = pageCursor ? (JSON.parse(pageCursor) as ListPosition) : firstPosition;
+	const page = await api.listTrips({
+		query: {
+			...position,
+			...dateRange,
+			q: searchText || undefined,
+			status: TRIP_STATUSES.find((status) => status === category),
+			attention: category === "attention" || undefined,
+		},
+	});
+
+	const nextPosition = getNextPosition(category, position, page.nextCursor);
+	const nextCursor = nextPosition && JSON.stringify(nextPosition);
+	if (page.items.length === 0 && nextCursor) return fetchTripListPage(api, filters, nextCursor);
+	return { filters, nextCursor, items: page.items.map((trip) => ({ ...trip, period: position.period })) };
+}
+
+/** The crew type to assign, when a new offer is what resolves the trip's first attention reason. */
+export function findCrewTypeToAssign(trip: TripSummary, now: Date): CrewType | undefined {
+	const [reason] = trip.attention;
+	const isSeatReason = reason?.kind === "seat_open" || reason?.kind === "departed_with_open_seat";
+	return isSeatReason && !checkSeatOffer(trip, reason.crewType, now) ? reason.crewType : undefined;
+}
+
+function getNextPosition(category: TripCategory, { period }: ListPosition, cursor: string | null): ListPosition | null {
+	if (cursor) return { period, cursor };
+	return period === "current" && category !== "attention" ? { period: "past" } : null;
+}
