@@ -5,6 +5,7 @@ import { TextInput } from "react-native";
 import { enableScreens } from "react-native-screens";
 import { BrowserDateTimePicker } from "./browser-date-time-picker.component";
 import { browserDevice } from "./browser-device";
+import { browserPush } from "./browser-push";
 import { browserSecureStorage, browserStorage } from "./browser-storage";
 
 export function createBrowserDependencies(serverUrl: string): AppDependencies {
@@ -18,6 +19,7 @@ export function createBrowserDependencies(serverUrl: string): AppDependencies {
 			storage: browserStorage,
 			secureStorage: browserSecureStorage,
 			device: browserDevice,
+			push: browserPush,
 		},
 		platformComponents: { DateTimePicker: BrowserDateTimePicker, SheetTextInput: TextInput },
 	};

@@ -45,7 +45,12 @@ async function sendPush(devices, { event = "test", urgent = false, body = "Gatew
 	const userId = randomUUID();
 	const noticeId = randomUUID();
 	devicesByUserId.set(userId, devices);
-	const payload = { id: noticeId, title: `Crewlark: ${event}`, body, data: { noticeId, kind: "test" } };
+	const payload = {
+		id: noticeId,
+		title: `Crewlark: ${event}`,
+		body,
+		data: { recipientId: userId, noticeId, kind: "test" },
+	};
 	const result = await gateway.send(userId, event, payload, { urgent });
 	return result?.invalidTokenIds ?? [];
 }

@@ -31,3 +31,8 @@ export const EVENT_BY_NOTICE_KIND: Record<NoticeKind, NotificationEvent | "test"
 export function isUrgentKind(kind: NoticeKind): boolean {
 	return kind === "cancellation" || kind === "removal";
 }
+
+/** After a notice of these kinds, a contractor can no longer read its trip. */
+export function isTripHidingKind(kind: NoticeKind): boolean {
+	return kind === "cancellation" || kind === "removal" || kind === "offer_withdrawal";
+}

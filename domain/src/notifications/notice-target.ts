@@ -1,13 +1,13 @@
 import { z } from "zod";
 import { idSchema } from "../api/common.schema";
 import type { Role } from "../users/user.schema";
-import { type NoticeKind, noticeKindSchema } from "./notice-kind";
+import { isTripHidingKind, noticeKindSchema } from "./notice-kind";
 import type { NoticeContent } from "./notice.schema";
-
-const TRIP_HIDING_KINDS: NoticeKind[] = ["cancellation", "removal", "offer_withdrawal"];
 
 /** The `data` of a push. */
 export const pushDataSchema = z.object({
+	/** Lets the app ignore, even offline, a push for the device's previous user. */
+	recipientId: idSchema,
 	noticeId: idSchema,
 	kind: noticeKindSchema,
 	tripId: idSchema.optional(),
@@ -15,16 +15,22 @@ export const pushDataSchema = z.object({
 });
 export type PushData = z.infer<typeof pushDataSchema>;
 
+export type NoticeReference = Omit<PushData, "recipientId">;
+
 export type NoticeTarget =
 	{ screen: "trip"; tripId: string } | { screen: "thread"; threadId: string } | { screen: "notice"; noticeId: string };
 
-export function toPushData({ id, kind, trip, threadId }: NoticeContent): PushData {
+export function toNoticeReference({ id, kind, trip, threadId }: NoticeContent): NoticeReference {
 	return { noticeId: id, kind, ...(trip && { tripId: trip.id }), ...(threadId && { threadId }) };
 }
 
+export function toPushData(notice: NoticeContent, recipientId: string): PushData {
+	return { recipientId, ...toNoticeReference(notice) };
+}
+
 /** The screen that a tap on a push, a banner or an inbox row opens. */
-export function getNoticeTarget({ noticeId, kind, tripId, threadId }: PushData, role: Role): NoticeTarget {
+export function getNoticeTarget({ noticeId, kind, tripId, threadId }: NoticeReference, role: Role): NoticeTarget {
 	if (threadId) return { screen: "thread", threadId };
-	const isTripHidden = role === "contractor" && TRIP_HIDING_KINDS.includes(kind);
+	const isTripHidden = role === "contractor" && isTripHidingKind(kind);
 	return tripId && !isTripHidden ? { screen: "trip", tripId } : { screen: "notice", noticeId };
 }

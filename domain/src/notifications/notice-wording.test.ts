@@ -1,6 +1,6 @@
 import { buildNotice } from "@crewlark/test/support/notice-builders";
 import { expect, test } from "vitest";
-import { getNoticeTarget, toPushData } from "./notice-target";
+import { getNoticeTarget, toNoticeReference, toPushData } from "./notice-target";
 import { formatNotice, formatNoticeMail } from "./notice-wording";
 
 const mergeNotices = (...notices) => ({ primary: notices.at(-1), notices });
@@ -40,7 +40,11 @@ test("merged messages show their count and the latest text", () => {
 
 test.each(["😀", "\u0001", '"'])("a payload with 2,000 of %j stays under 4,096 bytes", (character) => {
 	const notice = buildNotice("message", { actorName: character.repeat(2000), messageBody: character.repeat(2000) });
-	const payload = { id: notice.id, ...formatNotice(mergeNotices(notice)), data: toPushData(notice) };
+	const payload = {
+		id: notice.id,
+		...formatNotice(mergeNotices(notice)),
+		data: toPushData(notice, crypto.randomUUID()),
+	};
 	expect(Buffer.byteLength(JSON.stringify(payload))).toBeLessThan(4096);
 });
 
@@ -63,5 +67,5 @@ test.each([
 	["message", "admin", "thread"],
 	["test", "developer", "notice"],
 ])("%s for role %s opens the %s screen", (kind, role, screen) => {
-	expect(getNoticeTarget(toPushData(buildNotice(kind)), role).screen).toBe(screen);
+	expect(getNoticeTarget(toNoticeReference(buildNotice(kind)), role).screen).toBe(screen);
 });

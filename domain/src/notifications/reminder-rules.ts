@@ -22,5 +22,8 @@ export function computeNextReminderAt(lastRemindedAt: string | null): string | n
 
 /** Whole minutes, rounded up, until the next reminder is allowed. 0 when it is allowed at `now`. */
 export function countMinutesUntilReminder(nextReminderAt: string | null, now: Date): number {
-	return nextReminderAt ? Math.max(0, Math.ceil((Date.parse(nextReminderAt) - now.getTime()) / MINUTE_MS)) : 0;
+	if (!nextReminderAt) return 0;
+	// The app's `now` advances once a minute, so it can precede the reminder that was just sent.
+	const remainingMs = Math.min(Date.parse(nextReminderAt) - now.getTime(), REMINDER_INTERVAL_MS);
+	return Math.max(0, Math.ceil(remainingMs / MINUTE_MS));
 }

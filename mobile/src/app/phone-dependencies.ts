@@ -6,6 +6,7 @@ import { IosDateTimePicker } from "../components/fields/ios-date-time-picker.com
 import type { PlatformComponents } from "../components/platform-components";
 import { createAxiosTransport } from "../services/axios-api.service";
 import { createExpoDeviceService } from "../services/expo-device.service";
+import { createExpoPushService } from "../services/expo-push.service";
 import { keychainStorage } from "../services/keychain.service";
 import { createBearerWebSocket, createWebSocketConnector } from "../services/websocket.service";
 import type { AppDependencies } from "./app.component";
@@ -19,6 +20,7 @@ export function createPhoneDependencies(serverUrl: string): AppDependencies {
 			storage: AsyncStorage,
 			secureStorage: keychainStorage,
 			device: createExpoDeviceService(serverUrl),
+			push: createExpoPushService(Platform.OS === "ios" ? "ios" : "android"),
 		},
 		platformComponents: {
 			DateTimePicker: Platform.OS === "ios" ? IosDateTimePicker : AndroidDateTimePicker,

@@ -1,5 +1,6 @@
 import type { ApiTransport } from "./api.service";
 import type { DeviceService } from "./device.service";
+import type { PushService } from "./push.service";
 import type { SocketConnector } from "./socket.service";
 import type { KeyValueStorage, SecureStorage } from "./storage.service";
 
@@ -10,4 +11,5 @@ export interface AppServices {
 	storage: KeyValueStorage;
 	secureStorage: SecureStorage;
 	device: DeviceService;
+	push: PushService;
 }

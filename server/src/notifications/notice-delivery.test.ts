@@ -53,7 +53,7 @@ test("acceptance check 3, offer delivery: the pilot gets a push, a banner and th
 				id: banner.id,
 				title: `New assignment: ${trip.code}`,
 				body: "KTEB → KPBI · Sun 20 Jun · Pilot · Departs 00:30 EDT",
-				data: { noticeId: banner.id, kind: "offer", tripId: trip.id },
+				data: { recipientId: pilot.id, noticeId: banner.id, kind: "offer", tripId: trip.id },
 			},
 		},
 	]);

@@ -15,7 +15,7 @@ export const pushSender: NoticeSender = {
 		if (!pushGateway) return "no_route";
 
 		const { id, kind } = merged.primary;
-		const payload = { id, ...formatNotice(merged), data: toPushData(merged.primary) };
+		const payload = { id, ...formatNotice(merged), data: toPushData(merged.primary, userId) };
 		const result = await callGateway("send", limits.pushTimeoutMs, () =>
 			pushGateway.send(userId, EVENT_BY_NOTICE_KIND[kind], payload, { urgent: isUrgentKind(kind) }),
 		);

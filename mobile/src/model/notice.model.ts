@@ -1,0 +1,23 @@
+import type { Notice, NoticeTrip } from "@crewlark/domain/notifications/notice.schema";
+import { formatDateRange } from "@crewlark/domain/time/time-format";
+import { CREW_TYPE_LABELS, type CrewType } from "@crewlark/domain/users/user.schema";
+
+/** "Mon 10 – Wed 12 May · Pilot" */
+export function formatNoticeDates(trip: NoticeTrip, crewType: CrewType | null, today: string): string {
+	const dates = formatDateRange(trip.startDate, trip.endDate, { currentDate: today });
+	return crewType ? `${dates} · ${CREW_TYPE_LABELS[crewType]}` : dates;
+}
+
+/** What the notice means for its recipient. */
+export function formatNoticeConsequence({ kind, body }: Pick<Notice, "kind" | "body">): string {
+	switch (kind) {
+		case "cancellation":
+			return "Don’t report for this trip. It has been taken off your calendar.";
+		case "removal":
+			return "Don’t report for this trip. You are no longer on its crew.";
+		case "offer_withdrawal":
+			return "This seat is no longer on offer. There is nothing to answer.";
+		default:
+			return body;
+	}
+}
