@@ -1,6 +1,35 @@
 import { ScreenHeader } from "../../components/screen/screen-header.component";
 import { Screen } from "../../components/screen/screen.component";
+import { SplitView, useDetailSelection } from "../../components/screen/split-view.component";
+import { PastTripsLayout } from "../../layouts/my-trips/past-trips";
+import type { StackSceneProps } from "../../model/routes.model";
+import { useMyPastTrips } from "../../store/my-trips/my-trips.hooks";
+import { TripDetailPane } from "../trips/trip-detail-pane.component";
+import { useMessageAdmin } from "./message-admin.hooks";
+import { TripPlaceholder } from "./trip-placeholder.component";
 
-export function PastTripsScene() {
-	return <Screen header={<ScreenHeader title="PastTrips" />}>{null}</Screen>;
+export function PastTripsScene({ navigation }: StackSceneProps<"PastTrips">) {
+	const query = useMyPastTrips();
+	const messageAdmin = useMessageAdmin();
+	const { selection, openDetail, closeDetail } = useDetailSelection<string>((tripId) =>
+		navigation.navigate("TripDetail", { tripId }),
+	);
+
+	return (
+		<SplitView
+			main={
+				<Screen header={<ScreenHeader title="Past trips" onBack={() => navigation.goBack()} />}>
+					<PastTripsLayout
+						query={query}
+						selectedTripId={selection}
+						onOpenTrip={openDetail}
+						onMessageAdmin={messageAdmin}
+					/>
+				</Screen>
+			}
+			detail={selection === null ? null : <TripDetailPane tripId={selection} onClose={closeDetail} />}
+			placeholder={<TripPlaceholder />}
+			onCloseDetail={closeDetail}
+		/>
+	);
 }

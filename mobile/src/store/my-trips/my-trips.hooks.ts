@@ -1,0 +1,44 @@
+import type { Trip } from "@crewlark/domain/trips/trip.schema";
+import { useQuery } from "@tanstack/react-query";
+import { hasErrorCode } from "../../model/error.model";
+import { fetchAllPages } from "../queries/fetch-all-pages";
+import { type QueryState, usePagedQuery } from "../queries/paged-query.hooks";
+import { TRANSIENT_QUERY_OPTIONS } from "../queries/query-client";
+import { queryKeys } from "../queries/query-keys";
+import { useApi } from "../session/session.hooks";
+
+/** Every pending and upcoming trip of the signed-in contractor, in full. */
+export function useMyCurrentTrips() {
+	const api = useApi();
+	return useQuery({
+		queryKey: [...queryKeys.tripLists, "mine", "current"],
+		queryFn: () => fetchAllPages((pageQuery) => api.listMyTrips({ query: { period: "current", ...pageQuery } })),
+	});
+}
+
+export function useMyPastTrips() {
+	const api = useApi();
+	return usePagedQuery({
+		queryKey: [...queryKeys.tripLists, "mine", "past"],
+		fetchPage: (cursor) => api.listMyTrips({ query: { period: "past", cursor } }),
+	});
+}
+
+/**
+ * One trip of the signed-in contractor. Its copy in the two lists is shown while it loads and offline.
+ * The lists are always mounted and no other copy is kept, so a changed or withdrawn trip cannot stay cached.
+ */
+export function useMyTrip(tripId: string): QueryState<Trip> {
+	const api = useApi();
+	const currentTrips = useMyCurrentTrips().data ?? [];
+	const pastTrips = useMyPastTrips().data ?? [];
+	const { data, error, refetch } = useQuery({
+		queryKey: queryKeys.trip(tripId),
+		queryFn: () => api.getTrip({ params: { id: tripId } }),
+		...TRANSIENT_QUERY_OPTIONS,
+		gcTime: 0,
+	});
+
+	if (hasErrorCode(error, "not_found")) return { data: undefined, error, refetch };
+	return { data: data ?? [...currentTrips, ...pastTrips].find(({ id }) => id === tripId), error, refetch };
+}
