@@ -38,20 +38,26 @@ export function getOfferOverdueTime(trip: Pick<Trip, "startAt">, offer: Pick<Ass
 	);
 }
 
+type ScheduledTrip = Pick<Trip, "status" | "startAt" | "endAt" | "assignments">;
+
 /** The first instant after `now` at which elapsed time alone can change how `trip` is shown, or null. */
-export function getNextCheckTime(
-	trip: Pick<Trip, "status" | "startAt" | "endAt" | "assignments">,
-	now: Instant,
-): Date | null {
-	if (["draft", "completed", "cancelled"].includes(trip.status)) return null;
+export function getNextCheckTime(trip: ScheduledTrip, now: Instant): Date | null {
+	const futureTimes = listCheckTimes(trip).filter((epochMs) => !hasReached(epochMs, now));
+	return futureTimes.length > 0 ? new Date(Math.min(...futureTimes)) : null;
+}
+
+function listCheckTimes(trip: ScheduledTrip): number[] {
+	if (trip.status === "completed") return [];
+	// These only move from the current trips to the past ones.
+	if (trip.status === "draft" || trip.status === "cancelled") return [Date.parse(trip.endAt)];
+
 	const offers = trip.assignments.filter(({ state }) => state === "offered");
-	const futureTimes = [
+	return [
 		...offers.map((offer) => getOfferOverdueTime(trip, offer).getTime()),
 		// The deadline is inclusive, so declining closes one millisecond later.
 		getDeclineDeadline(trip).getTime() + 1,
 		Date.parse(trip.startAt),
 		Date.parse(trip.endAt),
 		getAutoCompleteTime(trip).getTime(),
-	].filter((epochMs) => !hasReached(epochMs, now));
-	return futureTimes.length > 0 ? new Date(Math.min(...futureTimes)) : null;
+	];
 }

@@ -1,6 +1,7 @@
 import { isOpenAssignment } from "@crewlark/domain/assignments/assignment-state";
 import { assertAllowed } from "@crewlark/domain/trips/rule-violation";
 import { checkCancel, checkComplete, checkPublish, checkVersion } from "@crewlark/domain/trips/trip-actions";
+import { getNextCheckTime } from "@crewlark/domain/trips/trip-deadlines";
 import { markAssignmentsWithdrawn } from "../assignments/withdraw-assignments";
 import { writeAuditEntries } from "../audit/write-audit-entries";
 import { createTripNotices } from "../notifications/create-notices";
@@ -18,7 +19,7 @@ export async function cancelTrip(command: TripCommand, version: number): Promise
 	const { transaction, trip, now } = command;
 	assertAllowed(checkVersion(trip, version) ?? checkCancel(trip, now));
 	const openAssignments = trip.assignments.filter(isOpenAssignment);
-	await writeTripVersion(command, { status: "cancelled", nextCheckAt: null });
+	await closeTrip(command, "cancelled");
 	await markAssignmentsWithdrawn(command, openAssignments);
 	await writeAuditEntries(transaction, [createTripAuditEntry(command, "trip.cancelled")]);
 	await createTripNotices(transaction, {
@@ -33,6 +34,11 @@ export async function cancelTrip(command: TripCommand, version: number): Promise
 export async function completeTrip(command: TripCommand, version: number): Promise<void> {
 	const { transaction, trip, now } = command;
 	assertAllowed(checkVersion(trip, version) ?? checkComplete(trip, now));
-	await writeTripVersion(command, { status: "completed", nextCheckAt: null });
+	await closeTrip(command, "completed");
 	await writeAuditEntries(transaction, [createTripAuditEntry(command, "trip.completed")]);
+}
+
+/** The next check is written with the status, because the row policy allows no update of a closed trip. */
+function closeTrip(command: TripCommand, status: "cancelled" | "completed"): Promise<void> {
+	return writeTripVersion(command, { status, nextCheckAt: getNextCheckTime({ ...command.trip, status }, command.now) });
 }
