@@ -47,7 +47,13 @@ export const messageRoutes = {
 		summary: "List a thread's messages, newest first",
 		access,
 		params: idParamsSchema,
-		query: pageQuerySchema,
+		query: pageQuerySchema.extend({
+			beforeSeq: z.coerce
+				.number<number>()
+				.pipe(z.int32().min(1))
+				.optional()
+				.describe("Only messages with a lower `seq`."),
+		}),
 		response: createPageSchema(messageSchema),
 	},
 	markThreadRead: {

@@ -6,8 +6,12 @@ export const MAX_MESSAGE_LENGTH = 2000;
 /** Whitespace, zero-width characters and direction marks. */
 const BLANK_TEXT_PATTERN = /^[\s\u200b-\u200f\u202a-\u202e\u2060-\u2069]*$/;
 
+export function isBlankText(text: string): boolean {
+	return BLANK_TEXT_PATTERN.test(text);
+}
+
 export const messageBodySchema = createVerbatimTextSchema(MAX_MESSAGE_LENGTH).refine(
-	(body) => !BLANK_TEXT_PATTERN.test(body),
+	(body) => !isBlankText(body),
 	"Type a message.",
 );
 

@@ -23,13 +23,20 @@ export function buildMessageQuery(messageId: string) {
 }
 
 /** Selects no row when the caller cannot read the thread. */
-export function buildMessageListQuery(threadId: string, { cursor, limit }: RouteRequest<"listMessages">["query"]) {
+export function buildMessageListQuery(
+	threadId: string,
+	{ beforeSeq, cursor, limit }: RouteRequest<"listMessages">["query"],
+) {
 	const sortKey = decodeCursor(cursor, messageCursorSchema);
 	const pageQuery = buildPageQuery<Message>(
 		sql`
 			select ${MESSAGE_JSON} as item, json_build_array(seq) as sort_key
 			from messages
-			where ${joinConditions([sql`thread_id = ${threadId}`, sortKey && sql`seq < ${sortKey[0]}`])}
+			where ${joinConditions([
+				sql`thread_id = ${threadId}`,
+				beforeSeq !== undefined && sql`seq < ${beforeSeq}`,
+				sortKey && sql`seq < ${sortKey[0]}`,
+			])}
 			order by seq desc`,
 		limit,
 	);

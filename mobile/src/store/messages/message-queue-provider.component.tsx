@@ -1,5 +1,24 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect, useMemo } from "react";
+import { useSession } from "../session/session.hooks";
+import { useMessageHistory } from "./message-history.hooks";
+import { Messaging } from "./messaging";
+import { MessagingContext } from "./messaging.hooks";
+import { useOwnConversation } from "./thread.hooks";
 
 export function MessageQueueProvider({ children }: { children: ReactNode }) {
-	return children;
+	const session = useSession();
+	const messaging = useMemo(() => new Messaging(session), [session]);
+	useEffect(() => messaging.start(), [messaging]);
+	return (
+		<MessagingContext value={messaging}>
+			{session.user.role === "contractor" && <OwnThreadLoader />}
+			{children}
+		</MessagingContext>
+	);
+}
+
+/** Keeps a contractor's thread saved for offline use, whether or not they open it. */
+function OwnThreadLoader() {
+	useMessageHistory(useOwnConversation());
+	return null;
 }

@@ -1,0 +1,47 @@
+import type { Unsubscribe } from "../../services/device.service";
+import type { UserSession } from "../session/user-session";
+import { DraftStore } from "./draft-store";
+import { MessageCache } from "./message-cache";
+import { MessageQueue } from "./message-queue";
+import { createRoleStorage } from "./role-storage";
+
+/** The message state of one session. It does not depend on which screens are mounted. */
+export class Messaging {
+	readonly cache: MessageCache;
+	readonly queue: MessageQueue;
+	readonly drafts: DraftStore;
+	/** One entry per screen, because two screens can show the same thread during a transition. */
+	private readonly openThreads = new Set<{ threadId: string }>();
+
+	constructor(private readonly session: Pick<UserSession, "api" | "realtime" | "storage" | "user">) {
+		const { api, realtime } = session;
+		const storage = createRoleStorage(session.storage, session.user.role);
+		this.cache = new MessageCache({ api, storage });
+		this.queue = new MessageQueue({ api, realtime, storage });
+		this.drafts = new DraftStore(storage);
+	}
+
+	/** Applies server frames and sends queued messages until the returned function is called. */
+	start(): Unsubscribe {
+		// This listener runs before the queue handles a receipt, so a message is cached before it leaves the queue.
+		const unsubscribe = this.session.realtime.onFrame((frame) => {
+			this.cache.applyFrame(frame);
+			if (frame.type === "ready") void this.queue.sendPendingMessages();
+		});
+		void this.queue.sendPendingMessages();
+		return () => {
+			unsubscribe();
+			this.queue.cancelRetry();
+		};
+	}
+
+	registerOpenThread(threadId: string): Unsubscribe {
+		const entry = { threadId };
+		this.openThreads.add(entry);
+		return () => void this.openThreads.delete(entry);
+	}
+
+	isThreadOpen(threadId: string): boolean {
+		return [...this.openThreads].some((entry) => entry.threadId === threadId);
+	}
+}
