@@ -1,4 +1,8 @@
-/** Groups the digits of a stored North American number: "+1 201 555 0142". */
+import { formatIncompletePhoneNumber } from "libphonenumber-js";
+
+/** Groups the digits of a stored number: by its country's convention, or as "… 555 0142" without a country code. */
 export function formatPhone(phone: string): string {
-	return phone.replace(/^\+1(\d{3})(\d{3})(\d{4})$/, "+1 $1 $2 $3");
+	return phone.startsWith("+")
+		? formatIncompletePhoneNumber(phone)
+		: phone.replace(/^(\d{2,})(\d{3})(\d{4})$/, "$1 $2 $3");
 }

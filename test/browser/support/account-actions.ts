@@ -34,9 +34,16 @@ export async function openUserPage(page: Page, name: string): Promise<void> {
 	await getButton(page, "Edit user").waitFor();
 }
 
+/** `chipLabel` is the current text of a `FilterChip`. */
+export async function chooseFilter(page: Page, chipLabel: string, optionLabel: string): Promise<void> {
+	await page.getByRole("checkbox", { name: chipLabel, exact: true }).click();
+	await page.getByRole("dialog").getByRole("radio", { name: optionLabel, exact: true }).click();
+}
+
 /** Signs out from any tab screen and resolves once Sign-in shows. */
 export async function signOut(page: Page): Promise<void> {
 	await openTab(page, "Settings");
 	await pressButton(page, "Sign out");
+	await pressButton(page.getByRole("dialog"), "Sign out");
 	await getButton(page, "Send code").waitFor();
 }

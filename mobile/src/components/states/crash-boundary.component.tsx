@@ -1,8 +1,10 @@
 import { MAX_ERROR_MESSAGE_LENGTH } from "@crewlark/domain/diagnostics/diagnostics.schema";
-import type { ErrorInfo, ReactNode } from "react";
+import { type ErrorInfo, type ReactNode, useEffect } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { View } from "react-native";
-import { useApi, useServices } from "../../store/session/session.hooks";
+import { queryKeys } from "../../store/queries/query-keys";
+import { useApi, useIsOffline, useServices, useSession } from "../../store/session/session.hooks";
+import type { ButtonProps } from "../button.component";
 import { createThemedStyles } from "../theme.hooks";
 import { EmptyState } from "./empty-state.component";
 
@@ -14,7 +16,6 @@ interface CrashBoundaryProps {
 
 /** Replaces a crashed screen with a recovery action, and reports the crash to the recent-errors list. */
 export function CrashBoundary({ onGoBack, children }: CrashBoundaryProps) {
-	const styles = useStyles();
 	const api = useApi();
 	const { device } = useServices();
 
@@ -29,20 +30,39 @@ export function CrashBoundary({ onGoBack, children }: CrashBoundaryProps) {
 		<ErrorBoundary
 			onError={reportCrash}
 			fallbackRender={({ resetErrorBoundary }) => (
-				<View style={styles.fallback}>
-					<EmptyState
-						icon="construct-outline"
-						title="This screen stopped working"
-						description="Everything that you saved is safe."
-						action={
-							onGoBack ? { label: "Go back", onPress: onGoBack } : { label: "Try again", onPress: resetErrorBoundary }
-						}
-					/>
-				</View>
+				<CrashFallback
+					action={
+						onGoBack ? { label: "Go back", onPress: onGoBack } : { label: "Try again", onPress: resetErrorBoundary }
+					}
+				/>
 			)}
 		>
 			{children}
 		</ErrorBoundary>
+	);
+}
+
+function CrashFallback({ action }: { action: ButtonProps }) {
+	const styles = useStyles();
+	const { queryClient, refreshQueries } = useSession();
+	const isOffline = useIsOffline();
+
+	// A cached response may have caused the crash, and would repeat it. Offline, the cache cannot be refilled.
+	useEffect(() => {
+		if (isOffline) return;
+		queryClient.removeQueries({ type: "inactive" });
+		refreshQueries([queryKeys.all]);
+	}, [isOffline, queryClient, refreshQueries]);
+
+	return (
+		<View style={styles.fallback}>
+			<EmptyState
+				icon="construct-outline"
+				title="This screen stopped working"
+				description="Everything that you saved is safe."
+				action={action}
+			/>
+		</View>
 	);
 }
 

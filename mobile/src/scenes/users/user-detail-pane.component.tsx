@@ -1,37 +1,23 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { useDialPhone } from "../../components/dial-phone.hooks";
 import { IconButton } from "../../components/icon-button.component";
 import { ScreenHeader } from "../../components/screen/screen-header.component";
 import { Screen } from "../../components/screen/screen.component";
 import { EmptyState } from "../../components/states/empty-state.component";
 import { QueryView } from "../../components/states/query-view.component";
-import { showToast } from "../../components/toast.component";
 import { UserDetailLayout } from "../../layouts/users/user-detail";
 import { EditUserSheet } from "../../layouts/users/user-detail/extra/edit-user-sheet.component";
-import { formatPhone } from "../../model/phone.model";
-import { useServices } from "../../store/session/session.hooks";
 import { useUser, useUserTrips } from "../../store/users/user.hooks";
 
 /** A user's page, as a pushed screen or as a side pane. */
 export function UserDetailPane({ userId, onClose }: { userId: string; onClose: () => void }) {
 	const navigation = useNavigation();
-	const { device } = useServices();
+	const dialPhone = useDialPhone();
 	const userQuery = useUser(userId);
 	const tripsQuery = useUserTrips(userId);
 	const [isEditing, setIsEditing] = useState(false);
 	const editableUser = userQuery.data?.deletedAt ? undefined : userQuery.data;
-
-	function dialPhone(phone: string): void {
-		device
-			.dialPhone(phone)
-			.catch(() =>
-				showToast({
-					title: "This device can’t make calls",
-					body: `Dial ${formatPhone(phone)} on a phone.`,
-					tone: "danger",
-				}),
-			);
-	}
 
 	return (
 		<Screen

@@ -14,8 +14,8 @@ import { useIsOffline, useSession } from "../../../store/session/session.hooks";
 import { UserBadges } from "../user-list/extra/user-badges.component";
 import { AccountGroup } from "./extra/account-group.component";
 import { CompleteDeletionSheet, DeactivateUserSheet, ReactivateUserSheet } from "./extra/account-sheets.component";
-import { DeletionRequestCard } from "./extra/deletion-request-card.component";
-import { ProfileBand } from "./extra/profile-band.component";
+import { DeletionRequestCard } from "../../../components/users/deletion-request-card.component";
+import { ProfileBand } from "../../../components/users/profile-band.component";
 import { UserTrips } from "./extra/user-trips.component";
 
 interface UserDetailLayoutProps {

@@ -5,7 +5,7 @@ import { ConfirmSheet } from "../../../../components/sheets/confirm-sheet.compon
 import { CheckboxRow } from "../../../../components/toggle-rows.component";
 import { useCompleteDeletion, useDeactivateUser, useReactivateUser } from "../../../../store/users/user-commands.hooks";
 import { AcceptedTrips } from "./accepted-trips.component";
-import { DeletionSummary } from "./deletion-summary.component";
+import { DeletionSummary } from "../../../../components/users/deletion-summary.component";
 
 interface AccountSheetProps {
 	user: User;

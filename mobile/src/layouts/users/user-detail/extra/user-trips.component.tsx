@@ -1,12 +1,10 @@
 import type { TripSummary } from "@crewlark/domain/trips/trip.schema";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
 import { Button } from "../../../../components/button.component";
 import { Card, CardGroup } from "../../../../components/card.component";
-import { SectionHeader } from "../../../../components/section-header.component";
 import { QueryView } from "../../../../components/states/query-view.component";
 import { Text } from "../../../../components/text.component";
-import { SPACING } from "../../../../model/metrics.model";
+import { DetailSection } from "../../../../components/trips/trip-sections.component";
 import type { QueryState } from "../../../../store/queries/paged-query.hooks";
 import { UserTripRow } from "./user-trip-row.component";
 
@@ -21,8 +19,7 @@ export function UserTrips({
 }) {
 	const [visibleCount, setVisibleCount] = useState(COLLAPSED_TRIP_COUNT);
 	return (
-		<View style={styles.section}>
-			<SectionHeader title="Upcoming trips" count={query.data?.length || undefined} />
+		<DetailSection title="Upcoming trips">
 			<QueryView query={query} skeleton="rows">
 				{(trips) =>
 					trips.length === 0 ? (
@@ -45,8 +42,6 @@ export function UserTrips({
 					)
 				}
 			</QueryView>
-		</View>
+		</DetailSection>
 	);
 }
-
-const styles = StyleSheet.create({ section: { gap: SPACING.sm } });

@@ -1,11 +1,11 @@
 import type { User } from "@crewlark/domain/users/user.schema";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Avatar } from "../../../../components/avatar.component";
-import { Text } from "../../../../components/text.component";
-import { createThemedStyles, useWindowLayout } from "../../../../components/theme.hooks";
-import { MAX_CONTENT_WIDTH, SPACING } from "../../../../model/metrics.model";
-import { formatUserRole } from "../../../../model/user.model";
+import { Avatar } from "../avatar.component";
+import { Text } from "../text.component";
+import { createThemedStyles, useWindowLayout } from "../theme.hooks";
+import { MAX_CONTENT_WIDTH, SPACING } from "../../model/metrics.model";
+import { formatUserRole } from "../../model/user.model";
 
 /** A `ScrollBody` header with the user's avatar, name and role. `children` are shown below the role. */
 export function ProfileBand({ user, children }: { user: User; children?: ReactNode }) {

@@ -1,6 +1,6 @@
 import { DELETED_USER_NAME } from "@crewlark/domain/users/user.schema";
-import { CardGroup } from "../../../../components/card.component";
-import { ListRow } from "../../../../components/list-row.component";
+import { CardGroup } from "../card.component";
+import { ListRow } from "../list-row.component";
 
 /** The data that an account deletion erases and retains. */
 export function DeletionSummary() {

@@ -1,11 +1,11 @@
 import { formatTimeAgo } from "@crewlark/domain/time/time-format";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Banner } from "../../../../components/banner.component";
-import { Card } from "../../../../components/card.component";
-import { Text } from "../../../../components/text.component";
-import { SPACING } from "../../../../model/metrics.model";
-import { useClock } from "../../../../store/clock.hooks";
+import { Banner } from "../banner.component";
+import { Card } from "../card.component";
+import { Text } from "../text.component";
+import { SPACING } from "../../model/metrics.model";
+import { useClock } from "../../store/clock.hooks";
 
 interface DeletionRequestCardProps {
 	requestedAt: string;

@@ -1,0 +1,18 @@
+import type { Page } from "@playwright/test";
+
+export const FORBIDDEN_RESPONSE = {
+	status: 403,
+	json: { error: { code: "forbidden", message: "You don’t have permission to do that." } },
+};
+
+/** Answers every API request whose path matches `pathPattern` with `response`, until `page.unrouteAll()`. */
+export async function stubResponse(
+	page: Page,
+	pathPattern: RegExp,
+	response: { status?: number; json: unknown },
+): Promise<void> {
+	await page.route(
+		({ pathname }) => pathPattern.test(pathname),
+		(route) => route.fulfill(response),
+	);
+}
