@@ -1,9 +1,7 @@
 create table private.sessions (
 	id uuid primary key default gen_random_uuid(),
 	user_id uuid not null references users,
-	-- Incremented by each refresh. Both tokens carry the generation that issued them.
-	generation integer not null default 1,
-	-- The highest generation whose access token has been used.
+	-- Each refresh issues tokens of the next generation. This is the highest generation whose token has been used.
 	confirmed_generation integer not null default 1,
 	created_at timestamptz not null,
 	last_used_at timestamptz not null

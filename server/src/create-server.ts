@@ -2,7 +2,7 @@ import helmet from "@fastify/helmet";
 import rateLimit from "@fastify/rate-limit";
 import websocket from "@fastify/websocket";
 import { SECOND_MS } from "@crewlark/domain/time/duration";
-import Fastify, { type FastifyInstance, type FastifyRequest } from "fastify";
+import Fastify, { type FastifyInstance } from "fastify";
 import { registerAircraft } from "./aircraft/aircraft.feature";
 import { registerAirports } from "./airports/airport.feature";
 import { registerAssignments } from "./assignments/assignment.feature";
@@ -26,6 +26,7 @@ import {
 	sendApiError,
 } from "./http/error-handler";
 import { registerOpenApi } from "./http/openapi";
+import { RequestLogController, serializeRequest } from "./http/request-log";
 import { createRouter } from "./http/router";
 import { createMailer } from "./mail/mailer";
 import { registerMessages } from "./messages/message.feature";
@@ -76,6 +77,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
 
 	const app = Fastify({
 		logger: { ...options.log, serializers: { req: serializeRequest } },
+		logController: new RequestLogController(),
 		trustProxy: settings.TRUST_PROXY,
 		bodyLimit: limits.requestBodyBytes,
 		requestTimeout: REQUEST_TIMEOUT_MS,
@@ -120,9 +122,4 @@ export async function createServer(options: ServerOptions): Promise<Server> {
 	}
 	await context.listener.start();
 	return { app, context };
-}
-
-/** Omits the query string, which can hold a searched name. */
-function serializeRequest(request: FastifyRequest) {
-	return { method: request.method, url: request.url.split("?")[0] };
 }

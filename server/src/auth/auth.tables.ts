@@ -4,7 +4,6 @@ export interface AuthTables {
 	"private.sessions": {
 		id: Generated<string>;
 		userId: string;
-		generation: Generated<number>;
 		confirmedGeneration: Generated<number>;
 		createdAt: Date;
 		lastUsedAt: Date;

@@ -24,6 +24,13 @@ test("an access token expires after 15 minutes", async () => {
 	await expect(getProfile(user)).rejects.toMatchObject(UNAUTHORIZED);
 });
 
+test("concurrent requests each get their own session", async () => {
+	const users = await Promise.all(Array.from({ length: 10 }, createSignedInUser));
+	await users[0].api.signOut({ body: {} });
+	const results = await Promise.all(users.map((user) => getProfile(user).catch((error) => error)));
+	expect(results).toMatchObject([UNAUTHORIZED, ...users.slice(1).map(({ id }) => ({ id }))]);
+});
+
 test("a socket outlives its access token", async () => {
 	const socket = await (await createSignedInUser()).openSocket();
 	server.clock.advance(DAY_MS);

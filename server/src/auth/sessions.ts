@@ -30,7 +30,7 @@ export function createSession(
 		const claims = await transaction
 			.insertInto("private.sessions")
 			.values({ userId, createdAt: now, lastUsedAt: now })
-			.returning(["id as sessionId", "generation"])
+			.returning(["id as sessionId", "confirmedGeneration as generation"])
 			.executeTakeFirstOrThrow();
 		await recordUserChange(transaction, { action: "user.signed_in", actorId: userId, userId, at: now });
 		return { claims, user: account.user };
@@ -65,7 +65,7 @@ export function rotateSession(
 		}
 		await transaction
 			.updateTable("private.sessions")
-			.set({ generation: generation + 1, confirmedGeneration: generation, lastUsedAt: now })
+			.set({ confirmedGeneration: generation, lastUsedAt: now })
 			.where("id", "=", sessionId)
 			.execute();
 		return { sessionId, generation: generation + 1 };

@@ -52,6 +52,12 @@ test("each source keeps its newest 250 entries", async () => {
 	expect(errors.slice(-2).map(({ message }) => message)).toEqual(["failure 3", "oldest"]);
 });
 
+test("a burst from one source is stored in part and does not displace another source", async () => {
+	const sources = [...Array(100).fill("push"), "mail"];
+	await Promise.all(sources.map((source) => recordError(server.getContext(), source, "failure")));
+	expect((await listErrors()).map(({ source }) => source).sort()).toEqual(["mail", "push", "push"]);
+});
+
 test("an entry is pruned after 30 days", async () => {
 	await reportCrash("old");
 	server.clock.advance(2 * DAY_MS);

@@ -10,7 +10,7 @@ import { MINUTE_MS } from "@crewlark/domain/time/duration";
 import type { Role } from "@crewlark/domain/users/user.schema";
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema, RouteShorthandOptions } from "fastify";
 import { z } from "zod";
-import { authenticateRequest } from "../auth/authenticate";
+import { createAuthenticator } from "../auth/authenticate";
 import type { Caller } from "../auth/caller";
 import type { ServerContext } from "../core/server-context";
 import { JsonText } from "../database/database";
@@ -61,6 +61,7 @@ export function createRouter(app: FastifyInstance, context: ServerContext): Rout
 		void parseJson(request, body || "{}", done);
 	});
 
+	const authenticateRequest = createAuthenticator(context);
 	const checkUserRateLimit = app.createRateLimit({
 		max: context.limits.requestsPerUserPerMinute,
 		timeWindow: MINUTE_MS,
@@ -68,7 +69,7 @@ export function createRouter(app: FastifyInstance, context: ServerContext): Rout
 	});
 
 	const createAccessHook: Router["createAccessHook"] = (allowedRoles) => async (request, reply) => {
-		request.caller = await authenticateRequest(context, request.headers.authorization);
+		request.caller = await authenticateRequest(request.headers.authorization);
 		const rateLimit = await checkUserRateLimit(request);
 		if (!rateLimit.isAllowed && rateLimit.isExceeded) {
 			void reply.header("retry-after", rateLimit.ttlInSeconds);
