@@ -1,19 +1,14 @@
-import { once } from "node:events";
 import { fileURLToPath } from "node:url";
 import fastifyStatic from "@fastify/static";
 import Fastify from "fastify";
-import { spawnExpo } from "../../../dev/server/expo-process";
+import { runExpo } from "../../../dev/server/expo-process";
 
 const OUTPUT_DIRECTORY = fileURLToPath(new URL("../../../dev/dist", import.meta.url));
 
 /** Exports a production build of the app for the browser and serves it. `SKIP_EXPORT=1` reuses the previous build. */
 export async function startWebApp() {
 	if (!process.env.SKIP_EXPORT) {
-		const [exitCode] = await once(
-			spawnExpo("dev", ["export", "--platform", "web", "--output-dir", OUTPUT_DIRECTORY]),
-			"exit",
-		);
-		if (exitCode !== 0) throw new Error(`expo export exited with code ${exitCode}`);
+		await runExpo("dev", ["export", "--platform", "web", "--output-dir", OUTPUT_DIRECTORY]);
 	}
 	const app = Fastify({ forceCloseConnections: true });
 	await app.register(fastifyStatic, { root: OUTPUT_DIRECTORY });
