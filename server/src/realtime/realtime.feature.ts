@@ -2,6 +2,7 @@ import { SOCKET_PATH } from "@crewlark/domain/realtime/frames";
 import { ROLES } from "@crewlark/domain/users/user.schema";
 import type { Feature } from "../core/feature";
 import { registerSweepJob } from "../core/sweep-job";
+import { checkLiveness } from "./check-liveness";
 import { closeInvalidConnections } from "./check-sessions";
 import { type AddressedEvent, CHANGE_CHANNEL, SESSION_CHANNEL } from "./publish-events";
 import { receiveFrames } from "./receive-frames";
@@ -38,7 +39,9 @@ export const registerRealtime: Feature = ({ app, router, context }) => {
 	registerSweepJob(app, context, {
 		intervalMs: limits.sessionCheckIntervalMs,
 		async processBatch() {
-			await closeInvalidConnections(context, sockets.listConnections({ roles: ROLES }));
+			const connections = sockets.listConnections({ roles: ROLES });
+			connections.forEach(({ socket }) => checkLiveness(socket));
+			await closeInvalidConnections(context, connections);
 			return false;
 		},
 	});
@@ -49,6 +52,11 @@ export const registerRealtime: Feature = ({ app, router, context }) => {
 		(socket, request) => {
 			const connection = { socket, caller: request.caller };
 			sockets.addConnection(connection);
+			// The oldest socket is the likeliest to be dead, so the limit never locks out a reconnecting device.
+			sockets
+				.listConnections({ userIds: [request.caller.id] })
+				.slice(0, -limits.socketsPerUser)
+				.forEach((oldest) => oldest.socket.terminate());
 			socket.on("close", () => sockets.removeConnection(connection));
 			receiveFrames(context, connection);
 			// The session is checked again because it may have ended between the handshake and addConnection.

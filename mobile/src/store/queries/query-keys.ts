@@ -51,3 +51,7 @@ export function getAffectedQueryKeys(frame: ServerFrame): QueryKey[] {
 			return [];
 	}
 }
+
+export function isTripDetailKey(queryKey: QueryKey): boolean {
+	return queryKey.length === 2 && queryKey[0] === queryKeys.tripDetails[0];
+}

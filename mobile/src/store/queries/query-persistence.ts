@@ -4,48 +4,74 @@ import type { QueryClient } from "@tanstack/react-query";
 import {
 	type PersistedClient,
 	persistQueryClientRestore,
-	persistQueryClientSubscribe,
+	persistQueryClientSave,
 } from "@tanstack/react-query-persist-client";
+import debounce from "lodash.debounce";
+import type { StoreApi } from "zustand/vanilla";
+import type { Connectivity } from "../session/connectivity";
 import type { UserStorage } from "../session/user-storage";
-
-/** Android reads at most about 2 MB per AsyncStorage entry. */
-const MAX_CACHE_LENGTH = 900_000;
+import { selectSavedQueries } from "./saved-queries";
 
 /** Increment when a cached response changes shape incompatibly. */
 const CACHE_FORMAT_VERSION = 1;
+const SAVE_DELAY_MS = 250;
+
+type SavedCache = PersistedClient & Pick<Connectivity, "syncedAtMs" | "clockOffsetMs">;
 
 interface PersistenceOptions {
 	user: User;
 	queryClient: QueryClient;
+	connectivity: StoreApi<Connectivity>;
 	storage: UserStorage;
 	signal: AbortSignal;
 }
 
-/** Restores the user's saved queries, then saves every change until `signal` is aborted. */
-export async function persistQueries({ user, queryClient, storage, signal }: PersistenceOptions): Promise<void> {
-	const options = {
-		queryClient,
-		persister: createAsyncStoragePersister({ storage, key: "queries", serialize: serializeWithinLimit }),
-		buster: `${CACHE_FORMAT_VERSION}:${user.role}`,
-	};
-	// An unreadable cache is discarded and refetched.
-	await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(() => undefined);
-	const unsubscribe = persistQueryClientSubscribe({
-		...options,
-		dehydrateOptions: {
-			// The default would drop a query whose last refetch failed.
-			shouldDehydrateQuery: (query) => query.state.data !== undefined && !query.meta?.isTransient,
+/** Restores the user's saved cache, then saves every change until `signal` is aborted. */
+export async function persistQueries({
+	user,
+	queryClient,
+	connectivity,
+	storage,
+	signal,
+}: PersistenceOptions): Promise<void> {
+	const persister = createAsyncStoragePersister({
+		storage,
+		key: "queries",
+		throttleTime: 0,
+		serialize(client) {
+			const { syncedAtMs, clockOffsetMs } = connectivity.getState();
+			const clientState = { mutations: [], queries: selectSavedQueries(client.clientState.queries) };
+			return JSON.stringify({ ...client, clientState, syncedAtMs, clockOffsetMs } satisfies SavedCache);
+		},
+		deserialize(json) {
+			const { syncedAtMs, clockOffsetMs, ...client } = JSON.parse(json) as SavedCache;
+			connectivity.setState({ syncedAtMs, clockOffsetMs });
+			return client;
 		},
 	});
-	signal.addEventListener("abort", unsubscribe);
-}
+	const options = { queryClient, persister, buster: `${CACHE_FORMAT_VERSION}:${user.role}` };
 
-/** Keeps the most recently updated queries that fit in `MAX_CACHE_LENGTH`. */
-function serializeWithinLimit(client: PersistedClient): string {
-	let totalLength = 0;
-	const queries = client.clientState.queries
-		.map((query) => ({ ...query, state: { ...query.state, status: "success", error: null, fetchFailureReason: null } }))
-		.sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-		.filter((query) => (totalLength += JSON.stringify(query).length) <= MAX_CACHE_LENGTH);
-	return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+	// An unreadable cache is discarded and refetched.
+	await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(() => undefined);
+
+	// The library's own subscription copies the whole cache on every event, which is quadratic for a bulk update.
+	const scheduleSave = debounce(
+		() =>
+			void persistQueryClientSave({
+				...options,
+				// The default would drop a query whose last refetch failed.
+				dehydrateOptions: {
+					shouldDehydrateQuery: (query) => query.state.data !== undefined && !query.meta?.isTransient,
+				},
+			}),
+		SAVE_DELAY_MS,
+		{ maxWait: 4 * SAVE_DELAY_MS },
+	);
+	const unsubscribe = queryClient.getQueryCache().subscribe(({ type }) => {
+		if (type === "updated" || type === "removed") scheduleSave();
+	});
+	signal.addEventListener("abort", () => {
+		unsubscribe();
+		scheduleSave.cancel();
+	});
 }

@@ -7,17 +7,11 @@ import { createQueryClient } from "../queries/query-client";
 import { getAffectedQueryKeys, queryKeys } from "../queries/query-keys";
 import { persistQueries } from "../queries/query-persistence";
 import { createQueryRefresher, type QueryRefresher } from "../queries/query-refresher";
+import { createTripCacheSync } from "../queries/trip-cache-sync";
 import { RealtimeClient } from "../realtime/realtime-client";
 import { createAuthenticatedApi, type TokenSource } from "./authenticated-api";
+import type { Connectivity } from "./connectivity";
 import { createUserStorage, type UserStorage } from "./user-storage";
-
-export interface Connectivity {
-	isOffline: boolean;
-	/** The device time at which the cached data was last known to be current. */
-	syncedAtMs: number | null;
-	/** Server time minus device time. */
-	clockOffsetMs: number;
-}
 
 /** All state of one signed-in user. Nothing in it is shared with the next user of the device. */
 export interface UserSession {
@@ -78,9 +72,10 @@ export async function createUserSession({
 		realtime.onFrame((frame) => {
 			if (frame.type === "ready")
 				connectivity.setState({ clockOffsetMs: Date.parse(frame.data.serverTime) - Date.now() });
-			connectivity.setState({ syncedAtMs: Date.now() });
+			connectivity.setState(({ clockOffsetMs }) => ({ syncedAtMs: Date.now() + clockOffsetMs }));
 			refreshQueries(getAffectedQueryKeys(frame));
 		}),
+		realtime.onFrame(createTripCacheSync(session)),
 		services.device.onNetworkChange(() => realtime.checkConnection()),
 		services.device.onForegroundChange((isForeground) => {
 			if (isForeground) realtime.checkConnection();
