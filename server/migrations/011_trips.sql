@@ -56,7 +56,7 @@ create policy admin_update on trips for update to crewlark_app
 
 grant select, update (next_check_at) on trips to crewlark_system;
 grant select,
-	insert (code, aircraft_id, status, start_at, end_at, start_date, end_date, start_tz, end_tz, route, notes,
+	insert (id, code, aircraft_id, status, start_at, end_at, start_date, end_date, start_tz, end_tz, route, notes,
 		created_by, updated_by, updated_at),
 	update (code, aircraft_id, status, start_at, end_at, start_date, end_date, start_tz, end_tz, route, notes,
 		updated_by, updated_at, version, next_check_at)

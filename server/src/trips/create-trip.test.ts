@@ -20,6 +20,13 @@ const buildLeg = (origin, departLocal, destination, arriveLocal) => ({ origin, d
 const createWithLegs = (...legs) => createDraftTrip(server, admin, { legs });
 const publishDraft = ({ id, version }) => admin.api.publishTrip({ params: { id }, body: { version } });
 
+test("concurrent requests with one client-generated id create one trip", async () => {
+	const body = { ...buildTripInput(server), id: randomUUID(), code: "RETRY" };
+	const trips = await Promise.all([1, 2, 3].map(() => admin.api.createTrip({ body })));
+	expect(trips.map(({ id }) => id)).toEqual([body.id, body.id, body.id]);
+	expect(await listHistoryActions(admin, body)).toEqual(["trip.created"]);
+});
+
 describe("legs", () => {
 	test("a trip's times, dates, zones and route come from its legs", async () => {
 		const trip = await createWithLegs(

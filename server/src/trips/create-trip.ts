@@ -1,9 +1,12 @@
 import { checkHasSeat } from "@crewlark/domain/trips/requirement-edits";
 import { assertAllowed } from "@crewlark/domain/trips/rule-violation";
 import type { Trip } from "@crewlark/domain/trips/trip.schema";
+import { sql } from "kysely";
 import { writeAuditEntries } from "../audit/write-audit-entries";
+import type { Queryable } from "../database/database";
 import type { RouteRequest } from "../http/router";
 import { publishEvents } from "../realtime/publish-events";
+import { loadTrip } from "./load-trip";
 import { resolveAircraft } from "./trip-aircraft";
 import { allocateTripCode, rethrowDuplicateCode } from "./trip-code";
 import { type CommandScope, createTripAuditEntry, requireTrip, scheduleNextCheck } from "./trip-command";
@@ -14,6 +17,9 @@ export async function createTrip(
 	{ transaction, actor, clock }: CommandScope,
 	input: RouteRequest<"createTrip">["body"],
 ): Promise<Trip> {
+	const storedTrip = input.id && (await findStoredTrip(transaction, input.id));
+	if (storedTrip) return storedTrip;
+
 	const now = clock.now();
 	const legs = parseLegs(input.legs, []);
 	if (input.publish) assertAllowed(checkHasSeat(input.requirements));
@@ -23,6 +29,7 @@ export async function createTrip(
 		.insertInto("trips")
 		.values({
 			...computeLegColumns(legs),
+			id: input.id,
 			code: input.code || (await allocateTripCode(transaction)),
 			aircraftId: aircraft.id,
 			status: input.publish ? "published" : "draft",
@@ -46,4 +53,10 @@ export async function createTrip(
 	await scheduleNextCheck(transaction, trip, now);
 	await publishEvents(transaction, [createTripEvent(tripId, [])]);
 	return trip;
+}
+
+/** The lock makes a retry wait for an earlier attempt that is still running. */
+async function findStoredTrip(transaction: Queryable, tripId: string): Promise<Trip | null> {
+	await sql`select pg_advisory_xact_lock(hashtextextended(${tripId}, 0))`.execute(transaction);
+	return loadTrip(transaction, tripId, "admin");
 }
