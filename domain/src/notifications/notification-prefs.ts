@@ -1,6 +1,7 @@
 import { createValidationError } from "../api/api-error";
 import { DAY_MS, HOUR_MS } from "../time/duration";
 import type { NotificationPrefs, NotificationPrefsUpdate } from "./notification-prefs.schema";
+import type { QuietWindow } from "./quiet-hours";
 
 export const PAUSE_PRESETS_MS = [HOUR_MS, 10 * HOUR_MS];
 export const MAX_PAUSE_DAYS = 7;
@@ -20,19 +21,35 @@ export const DEFAULT_NOTIFICATION_PREFS: Omit<NotificationPrefs, "userId"> = {
 	emailMissed: true,
 };
 
+/** Returns `prefs` with `update` applied, without validation. */
+export function mergePrefsUpdate(
+	prefs: NotificationPrefs,
+	{ deviceTimeZone, ...update }: NotificationPrefsUpdate,
+): NotificationPrefs {
+	const merged = { ...prefs, ...update };
+	return deviceTimeZone && !merged.timeZonePinned ? { ...merged, timeZone: deviceTimeZone } : merged;
+}
+
+export function isPrefsUpdateApplied(prefs: NotificationPrefs, update: NotificationPrefsUpdate): boolean {
+	const merged = mergePrefsUpdate(prefs, update);
+	return (Object.keys(merged) as (keyof NotificationPrefs)[]).every((field) => merged[field] === prefs[field]);
+}
+
+/** The user-facing reason why the window is invalid, or null. */
+export function findQuietWindowError({ quietStart, quietEnd }: QuietWindow): string | null {
+	return quietStart === quietEnd ? "Quiet hours must start and end at different times." : null;
+}
+
 /** Returns `prefs` with `update` applied. Throws a 400 `ApiError` when the result is invalid. */
 export function applyPrefsUpdate(
 	prefs: NotificationPrefs,
-	{ deviceTimeZone, ...update }: NotificationPrefsUpdate,
+	update: NotificationPrefsUpdate,
 	now: Date,
 ): NotificationPrefs {
-	const updated = { ...prefs, ...update };
-	if (deviceTimeZone && !updated.timeZonePinned) {
-		updated.timeZone = deviceTimeZone;
-	}
-	if (updated.quietStart === updated.quietEnd) {
-		const field = update.quietEnd ? "quietEnd" : "quietStart";
-		throw createValidationError({ [field]: "Quiet hours must start and end at different times." });
+	const updated = mergePrefsUpdate(prefs, update);
+	const windowError = findQuietWindowError(updated);
+	if (windowError) {
+		throw createValidationError({ [update.quietEnd ? "quietEnd" : "quietStart"]: windowError });
 	}
 	if (update.pausedUntil) {
 		const durationMs = Date.parse(update.pausedUntil) - now.getTime();

@@ -3,7 +3,7 @@ import type { NotificationPrefs } from "./notification-prefs.schema";
 
 export const MINUTES_PER_DAY = 24 * 60;
 
-type QuietWindow = Pick<NotificationPrefs, "quietStart" | "quietEnd">;
+export type QuietWindow = Pick<NotificationPrefs, "quietStart" | "quietEnd">;
 
 /** A period in which non-urgent notices are held. */
 export interface QuietPeriod {
@@ -55,7 +55,7 @@ export function listDaySegments({ quietStart, quietEnd }: QuietWindow): DaySegme
 	].filter(({ startMinute, endMinute }) => startMinute < endMinute);
 }
 
-function toMinuteOfDay(time: string): number {
+export function toMinuteOfDay(time: string): number {
 	return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }
 

@@ -1,18 +1,24 @@
 import { AccessibilityInfo, View } from "react-native";
-import FlashMessage, { type MessageComponentProps, showMessage } from "react-native-flash-message";
+import FlashMessage, { hideMessage, type MessageComponentProps, showMessage } from "react-native-flash-message";
+import { Directions, Gesture, GestureDetector } from "react-native-gesture-handler";
+import Animated, { FadeInUp } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MAX_SHEET_WIDTH, RADIUS, SPACING } from "../model/metrics.model";
 import { getErrorMessage } from "../store/error-message";
+import { IconButton } from "./icon-button.component";
 import { Icon } from "./icon.component";
 import { Text } from "./text.component";
 import { createThemedStyles, useColors } from "./theme.hooks";
+import { Touchable } from "./touchable.component";
 
 const TONES = {
 	success: { color: "success", icon: "checkmark-circle", durationMs: 2000 },
-	info: { color: "primary", icon: "notifications", durationMs: 5000 },
+	info: { color: "primary", icon: "notifications", durationMs: 4000 },
 	danger: { color: "danger", icon: "alert-circle", durationMs: 6000 },
 } as const;
 type ToastTone = keyof typeof TONES;
+
+const ENTERING_ANIMATION = FadeInUp.duration(180);
 
 interface ToastOptions {
 	title: string;
@@ -32,47 +38,71 @@ export function showErrorToast(error: unknown): void {
 }
 
 export function ToastHost() {
-	return <FlashMessage position="top" MessageComponent={Toast} />;
+	// When animated, the library discards a message that is shown while the previous one is fading out.
+	return <FlashMessage position="top" animated={false} MessageComponent={Toast} />;
 }
 
-function Toast({ message, icon: _icon, ...touchProps }: MessageComponentProps) {
+/** A tap runs the toast's action. The close button and an upward swipe only dismiss it. */
+function Toast({ message }: MessageComponentProps) {
 	const styles = useStyles();
+	const colors = useColors();
+	const { top } = useSafeAreaInsets();
 	const { color, icon } = TONES[message.type as ToastTone];
+	const swipeUp = Gesture.Fling()
+		.direction(Directions.UP)
+		.runOnJS(true)
+		.onStart(() => hideMessage());
+
+	function handlePress(): void {
+		hideMessage();
+		(message as Pick<ToastOptions, "onPress">).onPress?.();
+	}
+
 	return (
-		<View
-			{...touchProps}
-			role="alert"
-			style={[styles.toast, { marginTop: useSafeAreaInsets().top + SPACING.sm, borderColor: useColors()[color] }]}
-		>
-			<Icon name={icon} size={22} color={color} />
-			<View style={styles.body}>
-				<Text weight="semibold" numberOfLines={3}>
-					{message.message}
-				</Text>
-				{Boolean(message.description) && (
-					<Text variant="secondary" color="textMuted" numberOfLines={3}>
-						{message.description}
-					</Text>
-				)}
-			</View>
-		</View>
+		<GestureDetector gesture={swipeUp}>
+			<Animated.View
+				role="alert"
+				entering={ENTERING_ANIMATION}
+				style={[styles.toast, { marginTop: top + SPACING.xs, borderColor: colors[color] }]}
+			>
+				<Touchable onPress={handlePress} style={styles.content}>
+					<Icon name={icon} size={22} color={color} />
+					<View style={styles.text}>
+						<Text weight="semibold" numberOfLines={3}>
+							{message.message}
+						</Text>
+						{Boolean(message.description) && (
+							<Text variant="secondary" color="textMuted" numberOfLines={2}>
+								{message.description}
+							</Text>
+						)}
+					</View>
+				</Touchable>
+				<IconButton icon="close" label="Dismiss notification" onPress={hideMessage} />
+			</Animated.View>
+		</GestureDetector>
 	);
 }
 
 const useStyles = createThemedStyles((colors) => ({
 	toast: {
 		alignSelf: "center",
-		width: "94%",
+		width: "96%",
 		maxWidth: MAX_SHEET_WIDTH,
 		flexDirection: "row",
 		alignItems: "center",
-		gap: SPACING.md,
-		paddingHorizontal: SPACING.lg,
-		paddingVertical: SPACING.md,
 		borderRadius: RADIUS.card,
 		borderWidth: 1,
 		backgroundColor: colors.surface,
 		boxShadow: `0 6px 20px -6px ${colors.scrim}`,
 	},
-	body: { flex: 1 },
+	content: {
+		flex: 1,
+		flexDirection: "row",
+		alignItems: "center",
+		gap: SPACING.md,
+		paddingLeft: SPACING.lg,
+		paddingVertical: SPACING.md,
+	},
+	text: { flex: 1 },
 }));

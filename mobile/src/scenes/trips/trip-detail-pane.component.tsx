@@ -1,3 +1,4 @@
+import { useOpenTripNotices } from "../../store/notifications/open-notices.hooks";
 import { useSession } from "../../store/session/session.hooks";
 import { ContractorTripPane } from "../my-trips/contractor-trip-pane.component";
 import { AdminTripPane, type AdminTripPaneProps } from "./admin-trip-pane.component";
@@ -5,6 +6,7 @@ import { AdminTripPane, type AdminTripPaneProps } from "./admin-trip-pane.compon
 /** A trip's detail for the signed-in role, as a pushed screen or as a side pane. */
 export function TripDetailPane({ tripId, assignCrewType, onClose }: AdminTripPaneProps) {
 	const { role } = useSession().user;
+	useOpenTripNotices(tripId);
 	if (role === "contractor") return <ContractorTripPane key={tripId} tripId={tripId} onClose={onClose} />;
 	return <AdminTripPane key={tripId} tripId={tripId} assignCrewType={assignCrewType} onClose={onClose} />;
 }
