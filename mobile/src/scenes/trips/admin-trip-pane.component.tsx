@@ -1,11 +1,15 @@
 import type { CrewType } from "@crewlark/domain/users/user.schema";
+import { StackActions, useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { IconButton } from "../../components/icon-button.component";
 import { ScreenHeader } from "../../components/screen/screen-header.component";
 import { Screen } from "../../components/screen/screen.component";
-import { ScrollBody } from "../../components/screen/scroll-body.component";
 import { QueryView } from "../../components/states/query-view.component";
-import { RouteBand } from "../../components/trips/route-band.component";
-import { TripStatusBadge } from "../../components/trips/status-badge.component";
-import { LegsSection, NotesSection } from "../../components/trips/trip-sections.component";
+import { TripDetailLayout } from "../../layouts/trips/trip-detail";
+import { DraftFooter } from "../../layouts/trips/trip-detail/extra/draft-footer.component";
+import type { TripDetailHandlers, TripSheetState } from "../../layouts/trips/trip-detail/extra/trip-detail-handlers";
+import { TripSheet } from "../../layouts/trips/trip-detail/extra/trip-sheet.component";
+import { useSession } from "../../store/session/session.hooks";
 import { useTrip } from "../../store/trips/trip.hooks";
 
 export interface AdminTripPaneProps {
@@ -15,19 +19,51 @@ export interface AdminTripPaneProps {
 	onClose: () => void;
 }
 
-/** A trip's detail for the signed-in role, as a pushed screen or as a side pane. */
-export function AdminTripPane({ tripId, onClose }: AdminTripPaneProps) {
+/** A trip as an admin manages it. It is read-only for a developer. */
+export function AdminTripPane({ tripId, assignCrewType, onClose }: AdminTripPaneProps) {
+	const navigation = useNavigation();
+	const isReadOnly = useSession().user.role !== "admin";
 	const query = useTrip(tripId);
+	const [sheet, setSheet] = useState<TripSheetState | null>(
+		assignCrewType ? { kind: "assign", crewType: assignCrewType } : null,
+	);
+	const tripCode = query.data?.code;
+	const managedTrip = isReadOnly ? undefined : query.data;
+
+	const handlers: TripDetailHandlers = {
+		openSheet: setSheet,
+		openEditor: (mode) => navigation.navigate("TripEditor", { mode, tripId }),
+		openHistory: () => navigation.navigate("TripHistory", { tripId }),
+		openThread: (contractorId) => navigation.navigate("Thread", { contractorId, tripCode }),
+		openUser: (userId) => navigation.navigate("UserDetail", { userId }),
+		openTrip: (otherTripId) => navigation.dispatch(StackActions.push("TripDetail", { tripId: otherTripId })),
+	};
+
 	return (
-		<Screen header={<ScreenHeader title={query.data?.code ?? "Trip"} onBack={onClose} />}>
+		<Screen
+			header={
+				<ScreenHeader
+					title={tripCode ?? "Trip"}
+					onBack={onClose}
+					actions={
+						managedTrip && (
+							<IconButton icon="ellipsis-vertical" label="Trip actions" onPress={() => setSheet({ kind: "actions" })} />
+						)
+					}
+				/>
+			}
+			footer={
+				managedTrip?.status === "draft" && <DraftFooter trip={managedTrip} onEdit={() => handlers.openEditor("edit")} />
+			}
+		>
 			<QueryView query={query}>
 				{(trip) => (
-					<ScrollBody header={<RouteBand trip={trip} badge={<TripStatusBadge status={trip.status} />} />}>
-						<LegsSection legs={trip.legs} />
-						<NotesSection notes={trip.notes} />
-					</ScrollBody>
+					<TripDetailLayout trip={trip} isReadOnly={isReadOnly} handlers={handlers} onRefresh={query.refetch} />
 				)}
 			</QueryView>
+			{managedTrip && sheet && (
+				<TripSheet sheet={sheet} trip={managedTrip} handlers={handlers} onClose={() => setSheet(null)} />
+			)}
 		</Screen>
 	);
 }
