@@ -1,12 +1,13 @@
 import { z } from "zod";
 
 export const AIRPORT_CODE_PATTERN = /^[A-Z0-9]{3,4}$/;
+export const MISSING_AIRPORT_MESSAGE = "Enter an airport.";
 
 export const airportCodeSchema = z
-	.string("Enter an airport.")
+	.string(MISSING_AIRPORT_MESSAGE)
 	.trim()
 	.toUpperCase()
-	.min(1, "Enter an airport.")
+	.min(1, MISSING_AIRPORT_MESSAGE)
 	.regex(AIRPORT_CODE_PATTERN, "An airport code has 3 or 4 letters or digits.");
 
 export const airportSchema = z.object({

@@ -162,3 +162,18 @@ test("the errors of every leg are reported together", () => {
 	);
 	expect(Object.keys(errors)).toEqual(["legs.0.originTz", "legs.1.origin", "legs.1.arriveLocal"]);
 });
+
+test("a blank time does not hide the error of the other end of its leg", () => {
+	const leg = { origin: "EGLF", departLocal: "2027-03-28T01:30", destination: "LFMN", arriveLocal: "" };
+	expect(getErrors(leg)).toEqual({
+		"legs.0.departLocal": expect.stringContaining("skips this time"),
+		"legs.0.arriveLocal": "Choose a date and time.",
+	});
+});
+
+test("a blank destination is not compared with the next origin", () => {
+	const nextLeg = buildLegInput("KTEB", "2027-05-10T12:00", "KBOS", "2027-05-10T13:00");
+	expect(getErrors({ ...TO_TETERBORO, destination: "" }, nextLeg)).toEqual({
+		"legs.0.destination": "Enter an airport.",
+	});
+});

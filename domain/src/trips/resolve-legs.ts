@@ -1,8 +1,9 @@
-import type { Airport } from "../airports/airport.schema";
+import { type Airport, MISSING_AIRPORT_MESSAGE } from "../airports/airport.schema";
 import type { FieldErrors } from "../api/api-error";
 import { formatDuration } from "../time/duration";
 import { formatWithOffset, resolveLocalTime, stripUtcOffset, toLocalDate, toLocalDateTime } from "../time/local-time";
 import { formatDateTimeWithZone, formatTimeWithZone, formatUtcTime } from "../time/time-format";
+import { MISSING_TIME_MESSAGE } from "../time/time.schema";
 import type { LegInput } from "./trip-input.schema";
 import type { Leg, TripSummary } from "./trip.schema";
 
@@ -35,6 +36,7 @@ interface Endpoint {
 /**
  * Converts `legInputs`, which `legInputSchema` has parsed, to canonical codes and instants, and checks their
  * order and chaining. A failure reports every invalid field, under paths such as `legs.1.arriveLocal`.
+ * Fields may also be blank, so that the editor can check the rest of an incomplete leg.
  */
 export function resolveLegs(
 	legInputs: readonly LegInput[],
@@ -117,12 +119,16 @@ function resolveEndpoint(legInput: LegInput, keys: EndpointKeys, findAirport: Fi
 		errors: { [key]: message },
 	});
 
+	if (code === "") return rejectField(keys.code, MISSING_AIRPORT_MESSAGE);
+
 	const timeZone = legInput[keys.timeZone] ?? airport?.tz;
 	if (!timeZone) {
 		return rejectField(keys.timeZone, `${code} is not in the airport list. Check the code, or choose its time zone.`);
 	}
 
 	const localTime = legInput[keys.localTime];
+	if (localTime === "") return rejectField(keys.localTime, MISSING_TIME_MESSAGE);
+
 	const resolution = resolveLocalTime(localTime, timeZone);
 	if (resolution.kind === "skipped") {
 		return rejectField(keys.localTime, `The clock change at ${code} skips this time. Choose an earlier or later one.`);
@@ -156,7 +162,7 @@ function checkDuration({ time: departure }: Endpoint, { time: arrival, code }: E
 
 function checkConnection(previousArrival: Endpoint, departure: Endpoint, previousSeq: number): LegErrors {
 	const errors: LegErrors = {};
-	if (departure.code !== previousArrival.code) {
+	if (previousArrival.code !== "" && departure.code !== previousArrival.code) {
 		errors.origin = `Leg ${previousSeq} ends at ${previousArrival.code}, so this leg must start there.`;
 	}
 	if (previousArrival.time && departure.time && departure.time.instant < previousArrival.time.instant) {

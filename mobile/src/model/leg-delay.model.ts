@@ -30,5 +30,5 @@ export function findLegOrderError(legs: readonly ResolvedLeg[]): string | null {
 	const resolution = resolveLegs(legs.map(toLegInput), skipAirportLookup);
 	if (resolution.success) return null;
 	const index = legs.findIndex((_leg, legIndex) => `legs.${legIndex}.departLocal` in resolution.fields);
-	return `Leg ${index + 1} would leave before leg ${index} lands.`;
+	return index === -1 ? null : `Leg ${index + 1} would leave before leg ${index} lands.`;
 }

@@ -26,8 +26,7 @@ export function useSaveTrip(id: string, version: number | undefined): SaveTripCo
 
 /** A repeated `id` returns the trip of an earlier attempt whose response was lost. Later edits are then saved to it. */
 async function createTrip(api: Api, id: string, submission: TripSubmission): Promise<Trip> {
-	const body = { ...submission, id };
-	const trip = await api.createTrip({ body });
+	const trip = await api.createTrip({ body: { ...submission, id } });
 	if (isSubmissionSaved(trip, submission)) return trip;
 	return api.updateTrip({ params: { id }, body: { ...submission, version: FIRST_VERSION } });
 }
