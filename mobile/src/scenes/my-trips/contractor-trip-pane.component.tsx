@@ -12,6 +12,7 @@ import { getResponsePrompt } from "../../model/my-trips.model";
 import { useClock } from "../../store/clock.hooks";
 import { useMyTrip } from "../../store/my-trips/my-trips.hooks";
 import { useTripRemovalNotice } from "../../store/notifications/notice.hooks";
+import { useOpenVisibleNotice } from "../../store/notifications/open-notices.hooks";
 import { useMessageAdmin } from "./message-admin.hooks";
 
 interface ContractorTripPaneProps {
@@ -54,6 +55,7 @@ function UnassignedTripPane({ tripId, onClose }: ContractorTripPaneProps) {
 	const messageAdmin = useMessageAdmin();
 	const notice = useTripRemovalNotice(tripId).data;
 	const tripCode = notice?.trip?.code;
+	useOpenVisibleNotice(notice ?? undefined);
 
 	return (
 		<Screen header={<ScreenHeader title={tripCode ?? "Trip"} onBack={onClose} />}>

@@ -3,9 +3,9 @@ import { useQuery } from "@tanstack/react-query";
 import { hasErrorCode } from "../../model/error.model";
 import { fetchAllPages } from "../queries/fetch-all-pages";
 import { type QueryState, usePagedQuery } from "../queries/paged-query.hooks";
-import { TRANSIENT_QUERY_OPTIONS } from "../queries/query-client";
 import { queryKeys } from "../queries/query-keys";
 import { useApi } from "../session/session.hooks";
+import { useTrip } from "../trips/trip.hooks";
 
 /** Every pending and upcoming trip of the signed-in contractor, in full. */
 export function useMyCurrentTrips() {
@@ -24,20 +24,11 @@ export function useMyPastTrips() {
 	});
 }
 
-/**
- * One trip of the signed-in contractor. Its copy in the two lists is shown while it loads and offline.
- * The lists are always mounted and no other copy is kept, so a changed or withdrawn trip cannot stay cached.
- */
+/** One trip of the signed-in contractor. Until its detail has loaded, its copy in the lists is shown. */
 export function useMyTrip(tripId: string): QueryState<Trip> {
-	const api = useApi();
 	const currentTrips = useMyCurrentTrips().data ?? [];
 	const pastTrips = useMyPastTrips().data ?? [];
-	const { data, error, refetch } = useQuery({
-		queryKey: queryKeys.trip(tripId),
-		queryFn: () => api.getTrip({ params: { id: tripId } }),
-		...TRANSIENT_QUERY_OPTIONS,
-		gcTime: 0,
-	});
+	const { data, error, refetch } = useTrip(tripId);
 
 	if (hasErrorCode(error, "not_found")) return { data: undefined, error, refetch };
 	return { data: data ?? [...currentTrips, ...pastTrips].find(({ id }) => id === tripId), error, refetch };

@@ -54,7 +54,12 @@ export function MyTripsLayout({
 				{notices.length > 0 && (
 					<Section title="Off your schedule" count={notices.length}>
 						{notices.map((notice) => (
-							<NoticeCard key={notice.id} notice={notice} onPress={() => onOpenNotice(notice.id)} />
+							<NoticeCard
+								key={notice.id}
+								notice={notice}
+								selected={notice.id === selectedId}
+								onPress={() => onOpenNotice(notice.id)}
+							/>
 						))}
 					</Section>
 				)}
