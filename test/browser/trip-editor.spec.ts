@@ -71,14 +71,23 @@ test("a known registration fills in its type, whatever its case and hyphens", as
 	await createDraftTrip(server, admin);
 	const { page } = await openNewTrip(openApp, admin);
 	await chooseAircraft(page, "n-650cl");
-	await expect(getTextField(page, "Aircraft type")).toHaveValue("Gulfstream G650");
+	await expect(getButton(page, /^Aircraft type/)).toContainText("Gulfstream G650");
+});
+
+test("a tail swap to a new aircraft does not inherit the old type", async ({ server, openApp }) => {
+	const trip = await createPublishedTrip(server, admin);
+	const { page } = await openTripAction(openApp, admin, trip.code, "Edit trip");
+	await chooseAircraft(page, "g-lark");
+	await expect(getTextField(page, "Aircraft type")).toHaveValue("");
+	await pressButton(page, "Save changes");
+	await expect(getVisibleText(page, "Enter the aircraft type.")).toBeVisible();
 });
 
 test("a busy aircraft gets a warning and is still saved", async ({ server, openApp }) => {
 	const otherTrip = await createPublishedTrip(server, admin, { legs: buildShuttleLegs(2) });
 	const { page } = await openNewTrip(openApp, admin);
 	await fillTrip(page, { registration: "N650CL", legs: buildShuttleLegs(1) });
-	await expect(getVisibleText(page, `N650CL is already on trip ${otherTrip.code}, 1 – 2 Jun.`)).toBeVisible();
+	await expect(getVisibleText(page, `N650CL is already on trip ${otherTrip.code} (1 – 2 Jun).`)).toBeVisible();
 	await pressButton(page, "Publish");
 	await expect(getTripSummary(page)).toContainText("Published");
 });

@@ -80,6 +80,11 @@ export function resolveLegValues(legs: readonly LegValues[]): ResolvedLeg[] | nu
 	return resolution.success ? resolution.legs : null;
 }
 
+/** `YYYY-MM-DD`, or an empty string while the time is blank. */
+export function getLocalDate({ localTime }: EndpointValues): string {
+	return localTime.split("T")[0] ?? "";
+}
+
 /** Null unless the wall time and the time zone select exactly one instant. */
 export function toEpochMs({ localTime, timeZone }: EndpointValues): number | null {
 	if (!localTime || !timeZone) return null;
@@ -98,7 +103,10 @@ export function getPickerTime(legs: readonly LegValues[], { legIndex, side }: En
 	const endpoints = listEndpoints(legs).slice(0, 2 * legIndex + LEG_SIDES.indexOf(side) + 1);
 	const endpoint = endpoints.at(-1);
 	const reference = endpoints.filter(({ localTime }) => localTime !== "").at(-1);
-	if (!endpoint || !reference) return `${addDays(today, 1)}T${DEFAULT_DEPARTURE_TIME}`;
+	if (!endpoint || !reference) {
+		const firstDate = listEndpoints(legs).map(getLocalDate).find(Boolean);
+		return `${firstDate ?? addDays(today, 1)}T${DEFAULT_DEPARTURE_TIME}`;
+	}
 
 	const referenceMs = toEpochMs(reference);
 	if (reference === endpoint || referenceMs === null || !endpoint.timeZone) return stripUtcOffset(reference.localTime);

@@ -57,6 +57,7 @@ export const DelayLegsSheet = createSheet(function DelayLegsSheet({
 	return (
 		<Sheet
 			title={`Delay ${trip.code}`}
+			subtitle={trip.status === "draft" ? undefined : "Its crew will be told of the new times"}
 			onClose={onClose}
 			footer={
 				<>

@@ -13,6 +13,7 @@ import { type AircraftChoice, AircraftSheet } from "./aircraft-sheet.component";
 export function AircraftFields({ form, savedAircraftId }: { form: TripForm; savedAircraftId?: string }) {
 	const { control, setValue } = form;
 	const [isSheetOpen, setIsSheetOpen] = useState(false);
+	const [isNewAircraft, setIsNewAircraft] = useState(false);
 	const {
 		field: { value: registration, onChange: setRegistration },
 		fieldState,
@@ -23,11 +24,12 @@ export function AircraftFields({ form, savedAircraftId }: { form: TripForm; save
 	}, [knownType, setValue]);
 
 	function chooseAircraft(choice: AircraftChoice) {
+		const isNewChoice = choice.type === undefined;
 		setIsSheetOpen(false);
+		setIsNewAircraft(isNewChoice);
 		setRegistration(choice.registration);
-		// A type that the user typed stays. The type of the previous known aircraft does not.
-		if (choice.type !== undefined || knownType !== undefined)
-			setValue("aircraft.type", choice.type ?? "", { shouldDirty: true });
+		const keepsTypedType = isNewChoice && (isNewAircraft || registration === "");
+		if (!keepsTypedType) setValue("aircraft.type", choice.type ?? "", { shouldDirty: true });
 	}
 
 	return (
@@ -50,18 +52,22 @@ export function AircraftFields({ form, savedAircraftId }: { form: TripForm; save
 					onPress={() => setIsSheetOpen(true)}
 				/>
 			</FieldRow>
-			<FormTextField
-				control={control}
-				name="aircraft.type"
-				label="Aircraft type"
-				placeholder={registration === "" ? "Filled in from the registration" : "Such as Gulfstream G650"}
-				readOnly={knownType !== undefined}
-				icon={knownType === undefined ? undefined : "lock-closed-outline"}
-				hint={getTypeHint(registration, knownType)}
-				autoCapitalize="words"
-				autoCorrect={false}
-				enterKeyHint="done"
-			/>
+			{knownType === undefined ? (
+				<FormTextField
+					key={registration}
+					control={control}
+					name="aircraft.type"
+					label="Aircraft type"
+					placeholder={registration === "" ? "Filled in from the registration" : "Such as Gulfstream G650"}
+					hint={isNewAircraft ? `Saving adds ${registration} to your aircraft.` : undefined}
+					autoFocus={isNewAircraft}
+					autoCapitalize="words"
+					autoCorrect={false}
+					enterKeyHint="done"
+				/>
+			) : (
+				<StoredTypeField type={knownType} />
+			)}
 			{isSheetOpen && (
 				<AircraftSheet
 					value={registration}
@@ -74,11 +80,18 @@ export function AircraftFields({ form, savedAircraftId }: { form: TripForm; save
 	);
 }
 
-function getTypeHint(registration: string, knownType: string | undefined): string | undefined {
-	if (registration === "") return undefined;
-	return knownType === undefined
-		? `Saving adds ${registration} to your aircraft.`
-		: "Correct a type under Settings, Aircraft.";
+/** The type of a known aircraft. A press explains why a trip cannot change it. */
+function StoredTypeField({ type }: { type: string }) {
+	const [isHintVisible, setIsHintVisible] = useState(false);
+	return (
+		<SelectField
+			label="Aircraft type"
+			text={type}
+			icon="lock-closed-outline"
+			hint={isHintVisible ? "The type belongs to the aircraft. Correct it under Settings, Aircraft." : undefined}
+			onPress={() => setIsHintVisible(true)}
+		/>
+	);
 }
 
 const styles = StyleSheet.create({ fields: { gap: SPACING.md } });

@@ -15,6 +15,7 @@ import {
 	type EndpointPosition,
 	type EndpointValues,
 	formatLocalZoneCode,
+	getLocalDate,
 	LEG_SIDES,
 	type LegValues,
 	listOccurrences,
@@ -175,7 +176,7 @@ function OccurrenceChoice({ label, endpoint, onChoose }: OccurrenceChoiceProps) 
 
 /** "Sat 27 Mar · 6 h 45 min" */
 function summarizeLeg(leg: LegValues, today: string): string {
-	const [date] = leg.departure.localTime.split("T");
+	const date = getLocalDate(leg.departure);
 	if (!date) return "";
 	const dateText = formatDateRange(date, date, { currentDate: today });
 	const durationMs = computeLegDurationMs(leg);

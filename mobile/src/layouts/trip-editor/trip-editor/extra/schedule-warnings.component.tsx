@@ -1,13 +1,15 @@
 import { formatDateRange } from "@crewlark/domain/time/time-format";
 import { hasReached } from "@crewlark/domain/trips/trip-deadlines";
+import type { TripReference } from "@crewlark/domain/trips/trip-reference.schema";
 import type { Trip } from "@crewlark/domain/trips/trip.schema";
 import { useWatch } from "react-hook-form";
 import { Banner } from "../../../../components/banner.component";
 import { computeInterval } from "../../../../model/leg-values.model";
-import { formatCount } from "../../../../model/plural.model";
 import { useClock } from "../../../../store/clock.hooks";
 import { useAircraftConflicts } from "../../../../store/trip-editor/trip-aircraft.hooks";
 import type { TripForm } from "../../../../store/trip-editor/trip-form.hooks";
+
+const MAX_NAMED_TRIP_COUNT = 2;
 
 interface ScheduleWarningsProps {
 	form: TripForm;
@@ -21,20 +23,25 @@ export function ScheduleWarnings({ form: { control }, trip, excludedTripId }: Sc
 	const { now, today } = useClock();
 	const [registration, legs] = useWatch({ control, name: ["aircraft.registration", "legs"] });
 	const interval = computeInterval(legs);
-	const [conflict, ...otherConflicts] = useAircraftConflicts(registration, interval, excludedTripId);
-	const isSetInPast = interval !== null && interval.startAt !== trip?.startAt && hasReached(interval.startAt, now);
-	const otherTrips = otherConflicts.length > 0 ? `, and on ${formatCount(otherConflicts.length, "other trip")}` : "";
+	const conflicts = useAircraftConflicts(registration, interval, excludedTripId);
+	const hasStarted = trip !== undefined && trip.status !== "draft" && hasReached(trip.startAt, now);
+	const isSetInPast = !hasStarted && interval !== null && hasReached(interval.startAt, now);
 
 	return (
 		<>
-			{conflict && (
-				<Banner
-					flush
-					tone="warning"
-					message={`${registration} is already on trip ${conflict.code}, ${formatDateRange(conflict.startDate, conflict.endDate, { showWeekday: false, currentDate: today })}${otherTrips}.`}
-				/>
+			{conflicts.length > 0 && (
+				<Banner flush tone="warning" message={`${registration} is already on ${describeTrips(conflicts, today)}.`} />
 			)}
 			{isSetInPast && <Banner flush tone="warning" icon="time" message="The first departure is in the past." />}
 		</>
 	);
+}
+
+/** "trip CL-1042 (10 – 12 May), trip CL-1043 (13 May) and 3 more" */
+function describeTrips(trips: TripReference[], today: string): string {
+	const descriptions = trips.slice(0, MAX_NAMED_TRIP_COUNT).map(({ code, startDate, endDate }) => {
+		return `trip ${code} (${formatDateRange(startDate, endDate, { showWeekday: false, currentDate: today })})`;
+	});
+	if (trips.length <= MAX_NAMED_TRIP_COUNT) return descriptions.join(" and ");
+	return `${descriptions.join(", ")} and ${trips.length - MAX_NAMED_TRIP_COUNT} more`;
 }

@@ -9,13 +9,12 @@ import { useController } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { Banner } from "../../../../components/banner.component";
 import { FieldError } from "../../../../components/fields/field-frame.component";
-import { IconButton } from "../../../../components/icon-button.component";
 import { SectionHeader } from "../../../../components/section-header.component";
 import { Text } from "../../../../components/text.component";
-import { SPACING } from "../../../../model/metrics.model";
 import { formatCount } from "../../../../model/plural.model";
 import { toRequirements } from "../../../../model/trip-form.model";
 import type { TripForm } from "../../../../store/trip-editor/trip-form.hooks";
+import { STEP_BUTTON_PADDING, StepButton } from "./step-button.component";
 
 export function SeatFields({ form: { control }, trip }: { form: TripForm; trip?: Trip }) {
 	const {
@@ -81,12 +80,7 @@ function SeatStepper({ crewType, count, acceptedCount, onChange }: SeatStepperPr
 			</View>
 			{count > 0 && (
 				<>
-					<IconButton
-						appearance="soft"
-						icon="remove"
-						label={`Remove a ${seatName}`}
-						onPress={() => onChange(count - 1)}
-					/>
+					<StepButton isTinted icon="remove" label={`Remove a ${seatName}`} onPress={() => onChange(count - 1)} />
 					<Text
 						role="status"
 						aria-live="polite"
@@ -100,8 +94,8 @@ function SeatStepper({ crewType, count, acceptedCount, onChange }: SeatStepperPr
 					</Text>
 				</>
 			)}
-			<IconButton
-				appearance={count > 0 ? "soft" : "plain"}
+			<StepButton
+				isTinted={count > 0}
 				icon="add"
 				label={`Add a ${seatName}`}
 				disabled={count >= MAX_SEATS_PER_CREW_TYPE}
@@ -112,8 +106,8 @@ function SeatStepper({ crewType, count, acceptedCount, onChange }: SeatStepperPr
 }
 
 const styles = StyleSheet.create({
-	section: { gap: SPACING.xs },
-	stepper: { flexDirection: "row", alignItems: "center" },
+	section: { gap: 2 },
+	stepper: { flexDirection: "row", alignItems: "center", marginRight: -STEP_BUTTON_PADDING },
 	label: { flex: 1 },
-	count: { minWidth: 36 },
+	count: { minWidth: 28 },
 });
