@@ -1,6 +1,8 @@
 import which from "which";
 
 const EXECUTABLE_CANDIDATES = [
+	// The headless shell has no browser UI, so it opens each context much faster.
+	"chromium-headless-shell",
 	"chromium",
 	"chromium-browser",
 	"google-chrome",
