@@ -35,3 +35,30 @@ export async function listAllMessages(user: TestUser, threadId: string) {
 	} while (cursor);
 	return messages.reverse();
 }
+
+/** Sends each of `bodies` to the thread of `contractor`, from another device of `sender`. Resolves to the thread's id. */
+export async function sendTestMessages(
+	sender: TestUser,
+	contractor: { id: string },
+	bodies: string[],
+): Promise<string> {
+	const thread = await sender.api.findOrCreateThread({ body: { contractorId: contractor.id } });
+	const socket = await sender.openSocket();
+	for (const body of bodies) await sendTestMessage(socket, thread.id, body);
+	socket.close();
+	return thread.id;
+}
+
+/** Resolves to the bodies of the stored messages in the thread of `contractor`, oldest first. */
+export async function listStoredBodies(server: TestServer, contractor: { id: string }): Promise<string[]> {
+	const messages = await server.database.query(
+		"select body from messages join threads on threads.id = thread_id where contractor_id = $1 order by seq",
+		[contractor.id],
+	);
+	return messages.map(({ body }) => body);
+}
+
+/** "Message 1" to "Message `count`". */
+export function buildNumberedBodies(count: number): string[] {
+	return Array.from({ length: count }, (_, index) => `Message ${index + 1}`);
+}

@@ -109,6 +109,13 @@ test("a message that arrives between two pages does not shift the older page", a
 	expect([...firstPage.items, ...lastPage.items].map(({ body }) => body)).toEqual(["3", "2", "1"]);
 });
 
+test("beforeSeq lists only earlier messages", async () => {
+	const { admin, adminSocket, threadId } = await createTestConversation(server);
+	for (const body of ["1", "2", "3"]) await sendTestMessage(adminSocket, threadId, body);
+	const page = await admin.api.listMessages({ params: { id: threadId }, query: { beforeSeq: 3 } });
+	expect(page.items.map(({ body }) => body)).toEqual(["2", "1"]);
+});
+
 test("senderName is the current name of the sender, also of an inactive one", async () => {
 	const { admin, adminSocket, contractor, threadId } = await createTestConversation(server);
 	await sendTestMessage(adminSocket, threadId, "Goodbye");

@@ -53,6 +53,7 @@ export function ConversationPane({ conversation, header, emptyDescription, tripC
 	);
 
 	function scrollToNewest(): void {
+		setIsAtNewest(true);
 		listRef.current?.scrollToOffset({ offset: 0, animated: false });
 	}
 

@@ -1,9 +1,10 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
-import { useCallback, useEffect, useSyncExternalStore } from "react";
+import { useCallback, useEffect } from "react";
 import { hasErrorCode } from "../../model/error.model";
+import { useIsForeground } from "../notifications/foreground.hooks";
 import { queryKeys } from "../queries/query-keys";
-import { useServices, useSession } from "../session/session.hooks";
+import { useSession } from "../session/session.hooks";
 import type { MessageHistoryQuery } from "./message-history.hooks";
 import { useMessaging } from "./messaging.hooks";
 import type { Conversation } from "./thread.hooks";
@@ -14,12 +15,6 @@ const MAX_READ_RETRY_COUNT = 3;
 export function useIsThreadOpen(): (threadId: string) => boolean {
 	const messaging = useMessaging();
 	return useCallback((threadId) => messaging.isThreadOpen(threadId), [messaging]);
-}
-
-function useIsForeground(): boolean {
-	const { device } = useServices();
-	const subscribe = useCallback((listener: () => void) => device.onForegroundChange(listener), [device]);
-	return useSyncExternalStore(subscribe, () => device.isForeground());
 }
 
 /**

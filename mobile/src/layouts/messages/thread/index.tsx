@@ -49,45 +49,50 @@ export function ThreadLayout({
 		return <RefusedMessage message={row} {...refusedMessageActions} />;
 	}
 
+	if (!query.data?.length) {
+		return (
+			// A tap on a scroll view dismisses the keyboard, which covers the tab bar.
+			<ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.empty}>
+				<QueryView query={query} skeleton="rows">
+					{() => <EmptyState icon="chatbubbles-outline" title="No messages" description={emptyDescription} />}
+				</QueryView>
+			</ScrollView>
+		);
+	}
+
 	return (
-		<QueryView query={query} skeleton="rows">
-			{(rows) =>
-				rows.length === 0 ? (
-					<ScrollView tabIndex={0} contentContainerStyle={styles.empty}>
-						<EmptyState icon="chatbubbles-outline" title="No messages" description={emptyDescription} />
-					</ScrollView>
-				) : (
-					<View style={styles.container}>
-						{/* An inverted list keeps the newest message above the input while the keyboard resizes it. */}
-						<FlatList
-							ref={listRef}
-							testID="message-list"
-							inverted
-							data={rows}
-							keyExtractor={(row) => row.id}
-							renderItem={({ item }) => (
-								<View style={[styles.cell, { paddingHorizontal: gutter }]}>{renderRow(item)}</View>
-							)}
-							ListFooterComponent={<OlderMessagesStatus {...olderMessages} />}
-							initialNumToRender={20}
-							onEndReached={olderMessages.status === "idle" ? olderMessages.loadPage : undefined}
-							onEndReachedThreshold={0.5}
-							onScroll={(event) => onAtNewestChange(event.nativeEvent.contentOffset.y <= NEWEST_OFFSET_THRESHOLD)}
-							// At the newest message, offset 0 already shows each new row.
-							maintainVisibleContentPosition={isAtNewest ? undefined : { minIndexForVisible: 0 }}
-							// Clipping breaks text selection on Android.
-							removeClippedSubviews={false}
-							// On iOS a tap on the status bar would scroll an inverted list to its bottom.
-							scrollsToTop={false}
-							keyboardShouldPersistTaps="handled"
-							keyboardDismissMode="interactive"
-							tabIndex={0}
-							contentContainerStyle={styles.content}
-						/>
-						{!isAtNewest && <NewestMessageButton unreadCount={unreadCount} onPress={onScrollToNewest} />}
-					</View>
-				)
-			}
+		<QueryView query={query}>
+			{(rows) => (
+				<View style={styles.container}>
+					{/* An inverted list keeps the newest message above the input while the keyboard resizes it. */}
+					<FlatList
+						ref={listRef}
+						testID="message-list"
+						inverted
+						data={rows}
+						keyExtractor={(row) => row.id}
+						renderItem={({ item }) => (
+							<View style={[styles.cell, { paddingHorizontal: gutter }]}>{renderRow(item)}</View>
+						)}
+						ListFooterComponent={<OlderMessagesStatus {...olderMessages} />}
+						initialNumToRender={20}
+						onEndReached={olderMessages.status === "idle" ? olderMessages.loadPage : undefined}
+						onEndReachedThreshold={0.5}
+						onScroll={(event) => onAtNewestChange(event.nativeEvent.contentOffset.y <= NEWEST_OFFSET_THRESHOLD)}
+						// At the newest message, offset 0 already shows each new row.
+						maintainVisibleContentPosition={isAtNewest ? undefined : { minIndexForVisible: 0 }}
+						// Clipping breaks text selection on Android.
+						removeClippedSubviews={false}
+						// On iOS a tap on the status bar would scroll an inverted list to its bottom.
+						scrollsToTop={false}
+						keyboardShouldPersistTaps="handled"
+						keyboardDismissMode="interactive"
+						tabIndex={0}
+						contentContainerStyle={styles.content}
+					/>
+					{!isAtNewest && <NewestMessageButton unreadCount={unreadCount} onPress={onScrollToNewest} />}
+				</View>
+			)}
 		</QueryView>
 	);
 }

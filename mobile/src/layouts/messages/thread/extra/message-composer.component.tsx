@@ -11,6 +11,7 @@ import type { Conversation } from "../../../../store/messages/thread.hooks";
 const MAX_LINE_COUNT = 6;
 const SHORT_WINDOW_MAX_LINE_COUNT = 2;
 const BORDER_WIDTH = 1;
+const VERTICAL_INSET = (TOUCH_TARGET_SIZE - TYPOGRAPHY.input.lineHeight) / 2 - BORDER_WIDTH;
 
 /** Gives an empty last line its height. */
 const ZERO_WIDTH_SPACE = "\u200b";
@@ -44,7 +45,7 @@ export function MessageComposer({ conversation, tripCode, inputRef, onSend }: Me
 			<View style={styles.row}>
 				<View style={[styles.field, isFocused && styles.focused, hasError && styles.invalid]}>
 					{/* This invisible copy of the draft sizes the field to whole lines at any system text size. */}
-					<View aria-hidden style={[styles.textInsets, styles.sizer]}>
+					<View aria-hidden style={styles.sizer}>
 						<Text variant="input" numberOfLines={isShort ? SHORT_WINDOW_MAX_LINE_COUNT : MAX_LINE_COUNT}>
 							{draft + ZERO_WIDTH_SPACE}
 						</Text>
@@ -60,7 +61,7 @@ export function MessageComposer({ conversation, tripCode, inputRef, onSend }: Me
 						onFocus={() => setIsFocused(true)}
 						onBlur={() => setIsFocused(false)}
 						disableFullscreenUI
-						style={[StyleSheet.absoluteFill, styles.textInsets, styles.input]}
+						style={[StyleSheet.absoluteFill, styles.input]}
 					/>
 				</View>
 				<IconButton
@@ -92,10 +93,16 @@ const useStyles = createThemedStyles((colors) => ({
 	},
 	focused: { borderColor: colors.primary },
 	invalid: { borderColor: colors.errorText },
-	textInsets: {
+	sizer: { opacity: 0, paddingHorizontal: SPACING.lg, paddingVertical: VERTICAL_INSET },
+	input: {
 		paddingHorizontal: SPACING.lg,
-		paddingVertical: (TOUCH_TARGET_SIZE - TYPOGRAPHY.input.lineHeight) / 2 - BORDER_WIDTH,
+		paddingTop: 0,
+		paddingBottom: 0,
+		// Unlike padding, a border clips scrolled text before it reaches the rounded edge of the field.
+		borderTopWidth: VERTICAL_INSET,
+		borderBottomWidth: VERTICAL_INSET,
+		borderColor: colors.surfaceAlt,
+		lineHeight: TYPOGRAPHY.input.lineHeight,
+		textAlignVertical: "top",
 	},
-	sizer: { opacity: 0 },
-	input: { lineHeight: TYPOGRAPHY.input.lineHeight, textAlignVertical: "top" },
 }));

@@ -2,7 +2,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { Button } from "../../../../components/button.component";
 import { Text } from "../../../../components/text.component";
 import { useColors } from "../../../../components/theme.hooks";
-import { SPACING } from "../../../../model/metrics.model";
+import { SPACING, TOUCH_TARGET_SIZE } from "../../../../model/metrics.model";
 import type { OlderMessagesLoader } from "../../../../store/messages/message-history.hooks";
 import { useIsOffline } from "../../../../store/session/session.hooks";
 
@@ -11,22 +11,28 @@ export function OlderMessagesStatus({ status, loadPage }: OlderMessagesLoader) {
 	const colors = useColors();
 	const isOffline = useIsOffline();
 	if (status === "complete") return null;
-	if (isOffline) {
-		return (
-			<Text variant="secondary" color="textMuted" align="center" style={styles.status}>
-				Earlier messages load when you’re back online.
-			</Text>
-		);
-	}
 	return (
-		<View style={styles.status}>
-			{status === "failed" ? (
-				<Button appearance="ghost" label="Load earlier messages" onPress={loadPage} />
-			) : (
+		<View style={styles.container}>
+			{isOffline && (
+				<Text variant="secondary" color="textMuted" align="center">
+					Earlier messages load when you’re back online.
+				</Text>
+			)}
+			{!isOffline && status === "loading" && (
 				<ActivityIndicator aria-label="Loading earlier messages" color={colors.primary} />
+			)}
+			{!isOffline && status !== "loading" && (
+				<Button appearance="ghost" label="Load earlier messages" onPress={loadPage} />
 			)}
 		</View>
 	);
 }
 
-const styles = StyleSheet.create({ status: { padding: SPACING.lg } });
+const styles = StyleSheet.create({
+	container: {
+		minHeight: TOUCH_TARGET_SIZE + SPACING.sm,
+		alignItems: "center",
+		justifyContent: "center",
+		paddingHorizontal: SPACING.lg,
+	},
+});
