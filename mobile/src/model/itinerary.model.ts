@@ -92,7 +92,7 @@ export function listStops(legs: Leg[], before?: TripSnapshot): Stop[] {
 	return [...departureStops, finalStop];
 }
 
-/** The two airports that name a trip. The destination of a round trip is the airport of its longest stopover. */
+/** The two airports that name a trip. The destination of a two-leg round trip is its turnaround airport. */
 export function getRouteEndpoints(legs: Leg[]): {
 	origin: StopAirport;
 	destination: StopAirport;
@@ -101,18 +101,8 @@ export function getRouteEndpoints(legs: Leg[]): {
 	const [firstLeg] = legs;
 	const lastLeg = legs.at(-1);
 	if (!firstLeg || !lastLeg) throw new RangeError("legs must not be empty");
-	const origin = getOrigin(firstLeg);
-	const [longestStopover] = legs
-		.flatMap((leg, index) => {
-			const nextLeg = legs[index + 1];
-			if (!nextLeg || leg.destination === origin.code) return [];
-			return [{ airport: getDestination(leg), durationMs: computeShiftMs(getArrival(leg), getDeparture(nextLeg)) }];
-		})
-		.sort((first, second) => second.durationMs - first.durationMs);
-
-	return longestStopover && lastLeg.destination === origin.code
-		? { origin, destination: longestStopover.airport, isRoundTrip: true }
-		: { origin, destination: getDestination(lastLeg), isRoundTrip: false };
+	const isRoundTrip = legs.length === 2 && lastLeg.destination === firstLeg.origin;
+	return { origin: getOrigin(firstLeg), destination: getDestination(isRoundTrip ? firstLeg : lastLeg), isRoundTrip };
 }
 
 /** Maps each of `legs` to its version in `before`. An added leg has no entry. */

@@ -1,7 +1,10 @@
+import { toMatchKey } from "@crewlark/domain/aircraft/aircraft.schema";
 import type { Api } from "@crewlark/domain/api/api";
 import type { Page } from "@crewlark/domain/api/common.schema";
 import { checkSeatOffer } from "@crewlark/domain/assignments/assignment-actions";
-import { TRIP_STATUS_LABELS, TRIP_STATUSES, type TripSummary } from "@crewlark/domain/trips/trip.schema";
+import { listAttentionReasons } from "@crewlark/domain/trips/trip-attention";
+import { isCurrentTrip } from "@crewlark/domain/trips/trip-status";
+import { type Trip, TRIP_STATUS_LABELS, TRIP_STATUSES, type TripSummary } from "@crewlark/domain/trips/trip.schema";
 import type { CrewType } from "@crewlark/domain/users/user.schema";
 import type { DateRange } from "./date-range.model";
 
@@ -60,6 +63,22 @@ export async function fetchTripListPage(
 	return { filters, nextCursor, items: page.items.map((trip) => ({ ...trip, period: position.period })) };
 }
 
+/** Filters and orders cached trips as `fetchTripListPage` would, for use offline. */
+export function filterSavedTrips(trips: Trip[], filters: TripFilters, now: Date): ListedTrip[] {
+	const matchingTrips = trips
+		.map((trip): ListedTrip => ({
+			...trip,
+			attention: listAttentionReasons(trip, now),
+			period: isCurrentTrip(trip, now) ? "current" : "past",
+		}))
+		.filter((trip) => matchesFilters(trip, filters))
+		.sort((first, second) => Date.parse(first.startAt) - Date.parse(second.startAt));
+	return [
+		...matchingTrips.filter(({ period }) => period === "current"),
+		...matchingTrips.filter(({ period }) => period === "past").reverse(),
+	];
+}
+
 /** The crew type to assign, when a new offer is what resolves the trip's first attention reason. */
 export function findCrewTypeToAssign(trip: TripSummary, now: Date): CrewType | undefined {
 	const [reason] = trip.attention;
@@ -70,4 +89,13 @@ export function findCrewTypeToAssign(trip: TripSummary, now: Date): CrewType | u
 function getNextPosition(category: TripCategory, { period }: ListPosition, cursor: string | null): ListPosition | null {
 	if (cursor) return { period, cursor };
 	return period === "current" && category !== "attention" ? { period: "past" } : null;
+}
+
+function matchesFilters(trip: ListedTrip, { category, dateRange, searchText }: TripFilters): boolean {
+	const searchKey = toMatchKey(searchText);
+	return (
+		(category === "attention" ? trip.attention.length > 0 : ["all", trip.status, trip.period].includes(category)) &&
+		(!dateRange || (trip.endDate >= dateRange.from && trip.startDate <= dateRange.to)) &&
+		[trip.code, trip.aircraft.registration].some((text) => toMatchKey(text).includes(searchKey))
+	);
 }

@@ -51,7 +51,8 @@ export function buildCandidateListQuery(
 		where ${joinConditions([
 			sql`users.active and users.crew_type = ${crewType}`,
 			sql`users.id <> all (array(select user_id from assignments where trip_id = target.id and state in ('offered', 'accepted')))`,
-			q && buildUserSearchCondition(q),
+			// The picker shows no e-mail addresses, so only names match.
+			q && buildUserSearchCondition(q, "sort_name"),
 		])}`;
 	const pageQuery = buildPageQuery(
 		sql`

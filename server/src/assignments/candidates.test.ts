@@ -52,6 +52,10 @@ test.each([
 	expect((await listCandidates({ q })).items).toMatchObject([expected]);
 });
 
+test("a search does not match e-mail addresses", async () => {
+	expect((await listCandidates({ q: "example" })).items).toEqual([]);
+});
+
 test("an unknown trip is 404", async () => {
 	await expect(listCandidates({}, randomUUID())).rejects.toMatchObject({ status: 404 });
 });

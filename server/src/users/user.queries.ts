@@ -33,11 +33,14 @@ export function buildUserQuery(userId: string): RawBuilder<User> {
 	return sql`select ${USER_JSON} from users where id = ${userId}`;
 }
 
-/** True for a row of `users` whose name, e-mail or phone contains every word of `searchText`. */
-export function buildUserSearchCondition(searchText: string): RawBuilder<boolean> {
+/** True when `column` of `users` contains every word of `searchText`. `search_text` holds name, e-mail and phone. */
+export function buildUserSearchCondition(
+	searchText: string,
+	column: "search_text" | "sort_name" = "search_text",
+): RawBuilder<boolean> {
 	const words = searchText.split(/[\s\p{Dash}]+/u);
 	// fold_text removes punctuation, which includes the wildcards of LIKE.
-	return sql`users.search_text like all (array(select '%' || app.fold_text(word) || '%' from unnest(${words}::text[]) as word))`;
+	return sql`${sql.id("users", column)} like all (array(select '%' || app.fold_text(word) || '%' from unnest(${words}::text[]) as word))`;
 }
 
 export function buildUserListQuery(query: RouteRequest<"listUsers">["query"]) {

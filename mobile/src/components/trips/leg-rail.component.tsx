@@ -1,17 +1,21 @@
 import type { Leg, TripSnapshot } from "@crewlark/domain/trips/trip.schema";
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg, { Line } from "react-native-svg";
-import { listStops, type Stop, type StopTime } from "../../model/itinerary.model";
+import { listStops, type Stop } from "../../model/itinerary.model";
 import { RADIUS, SPACING, TYPOGRAPHY } from "../../model/metrics.model";
 import { Card } from "../card.component";
 import { Icon } from "../icon.component";
 import { MAX_FONT_SCALE, Text } from "../text.component";
-import { createThemedStyles, useColors } from "../theme.hooks";
+import { createThemedStyles, useColors, useWindowLayout } from "../theme.hooks";
+import { LegStop } from "./leg-stop.component";
 
 const MARKER_SIZE = 12;
-const CLOCK_TIME_WIDTH = 46;
-const SUFFIX_CHARACTER_WIDTH = 8;
+const CLOCK_TIME_WIDTH = 48;
+const ZONE_CHARACTER_WIDTH = 8;
+const DAY_OFFSET_WIDTH = 22;
+/** The width that a card needs besides its time column to show each airport beside its times. */
+const MIN_LABELS_WIDTH = 236;
 
 interface LegRailProps {
 	legs: Leg[];
@@ -22,23 +26,26 @@ interface LegRailProps {
 /** The airports of a trip on a dotted rail, with local times, flight durations, UTC times and stopovers. */
 export function LegRail({ legs, before }: LegRailProps) {
 	const styles = useStyles();
-	const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+	const window = useWindowDimensions();
+	const { gutter } = useWindowLayout();
+	const [cardWidth, setCardWidth] = useState(window.width - 2 * gutter);
 	const stops = useMemo(() => listStops(legs, before), [legs, before]);
+	const fontScale = Math.min(window.fontScale, MAX_FONT_SCALE);
 	const timeColumnWidth = estimateTimeColumnWidth(stops) * fontScale;
+	const isStacked = cardWidth < MIN_LABELS_WIDTH * fontScale + timeColumnWidth;
 
 	return (
-		<Card role="list" aria-label="Itinerary" style={styles.card}>
+		<Card
+			role="list"
+			aria-label="Itinerary"
+			onLayout={(event) => setCardWidth(event.nativeEvent.layout.width)}
+			style={styles.card}
+		>
 			{stops.map((stop, index) => (
 				<View key={index} accessible role="listitem" style={styles.stop}>
 					<RailSegment stop={stop} markerRowHeight={TYPOGRAPHY.input.lineHeight * fontScale} />
 					<View style={styles.stopBody}>
-						<View style={styles.columns}>
-							<StopLabel stop={stop} />
-							<View style={styles.times}>
-								{stop.arrival && <TimeRow label="Arr" stopTime={stop.arrival} columnWidth={timeColumnWidth} />}
-								{stop.departure && <TimeRow label="Dep" stopTime={stop.departure} columnWidth={timeColumnWidth} />}
-							</View>
-						</View>
+						<LegStop stop={stop} timeColumnWidth={timeColumnWidth} isStacked={isStacked} />
 						{stop.outboundFlight && <FlightRow flight={stop.outboundFlight} isNumbered={legs.length > 1} />}
 					</View>
 				</View>
@@ -49,10 +56,11 @@ export function LegRail({ legs, before }: LegRailProps) {
 
 /** Every row uses the width of the longest time, so that the times align. */
 function estimateTimeColumnWidth(stops: Stop[]): number {
-	const suffixLengths = stops
+	const suffixWidths = stops
 		.flatMap(({ arrival, departure }) => [arrival, departure])
-		.map((stopTime) => (stopTime ? stopTime.dayOffset.length + stopTime.zoneCode.length : 0));
-	return CLOCK_TIME_WIDTH + Math.max(...suffixLengths) * SUFFIX_CHARACTER_WIDTH;
+		.filter((stopTime) => stopTime !== null)
+		.map(({ zoneCode, dayOffset }) => zoneCode.length * ZONE_CHARACTER_WIDTH + (dayOffset ? DAY_OFFSET_WIDTH : 0));
+	return CLOCK_TIME_WIDTH + Math.max(...suffixWidths);
 }
 
 function RailSegment({ stop, markerRowHeight }: { stop: Stop; markerRowHeight: number }) {
@@ -79,53 +87,6 @@ function RailSegment({ stop, markerRowHeight }: { stop: Stop; markerRowHeight: n
 					</Svg>
 				</View>
 			)}
-		</View>
-	);
-}
-
-function StopLabel({ stop }: { stop: Stop }) {
-	const styles = useStyles();
-	const { fontScale } = useWindowDimensions();
-	return (
-		<View style={[styles.stopLabel, { flexBasis: 56 * fontScale }]}>
-			<View style={styles.airport}>
-				<Text variant="input" weight="bold" color={stop.isAirportChanged ? "warning" : "text"}>
-					{stop.code}
-				</Text>
-				{stop.name !== null && (
-					<Text variant="secondary" color="textMuted" numberOfLines={1} style={styles.airportName}>
-						{stop.name}
-					</Text>
-				)}
-			</View>
-			{stop.stopover !== null && (
-				<Text variant="secondary" color="textMuted" style={styles.stopover}>
-					{stop.stopover}
-				</Text>
-			)}
-		</View>
-	);
-}
-
-function TimeRow({ label, stopTime, columnWidth }: { label: string; stopTime: StopTime; columnWidth: number }) {
-	const styles = useStyles();
-	const { day, time, dayOffset, zoneCode, isChanged } = stopTime;
-	return (
-		<View style={styles.timeRow}>
-			<Text variant="secondary" color="textMuted">
-				{`${label} ${day}`}
-			</Text>
-			<Text variant="input" weight="semibold" color={isChanged ? "warning" : "text"} style={{ minWidth: columnWidth }}>
-				{time}
-				<Text variant="tag" weight="semibold" color={isChanged ? "warning" : "textMuted"}>
-					{` ${zoneCode}`}
-				</Text>
-				{dayOffset !== "" && (
-					<Text variant="tag" color={isChanged ? "warning" : "primary"}>
-						{` ${dayOffset}`}
-					</Text>
-				)}
-			</Text>
 		</View>
 	);
 }
@@ -161,19 +122,6 @@ const useStyles = createThemedStyles((colors) => ({
 	endMarker: { backgroundColor: colors.danger, borderColor: colors.danger },
 	dottedLine: { flex: 1 },
 	stopBody: { flex: 1 },
-	columns: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.sm },
-	stopLabel: { flexGrow: 1, flexShrink: 1 },
-	airport: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 6 },
-	airportName: { maxWidth: "100%" },
-	stopover: { marginTop: SPACING.xs },
-	times: { maxWidth: "100%", gap: 2 },
-	timeRow: {
-		flexDirection: "row",
-		flexWrap: "wrap",
-		alignItems: "baseline",
-		justifyContent: "flex-end",
-		columnGap: SPACING.sm,
-	},
 	flight: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 6, paddingVertical: SPACING.sm },
 	utcTimes: { marginLeft: "auto" },
 }));

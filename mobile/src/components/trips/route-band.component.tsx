@@ -54,9 +54,9 @@ export function RouteBand({ trip, badge }: RouteBandProps) {
 						<Text variant="secondary" weight="semibold" color="onBrand" align="center">
 							{dates}
 						</Text>
-						{isRoundTrip && (
+						{(isRoundTrip || trip.legs.length > 2) && (
 							<Text variant="tag" weight="regular" color="onBrandMuted" align="center">
-								Round trip
+								{isRoundTrip ? "Round trip" : `${trip.legs.length} legs`}
 							</Text>
 						)}
 					</View>

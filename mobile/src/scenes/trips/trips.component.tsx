@@ -23,7 +23,6 @@ export function TripsScene() {
 	const query = useTripList(filters);
 	const attentionCount = useAttentionCount();
 	const { selection, selectionKey, selectTrip, closeDetail } = useTripSelection();
-	const loadedFilters = query.firstPage?.filters ?? filters;
 	const openEditor = () => navigation.navigate("TripEditor", { mode: "create" });
 
 	const header = isReadOnly ? (
@@ -45,14 +44,14 @@ export function TripsScene() {
 				>
 					<TripListLayout
 						// The result of new filters starts at the top.
-						key={JSON.stringify(loadedFilters)}
+						key={JSON.stringify(query.loadedFilters)}
 						query={query}
 						selectedTripId={selection?.tripId}
 						isReadOnly={isReadOnly}
 						onSelect={selectTrip}
 						emptyState={
 							<TripListEmptyState
-								filters={loadedFilters}
+								filters={query.loadedFilters}
 								isReadOnly={isReadOnly}
 								onCreateTrip={openEditor}
 								onClearFilters={() => setFilters(DEFAULT_TRIP_FILTERS)}
@@ -63,11 +62,7 @@ export function TripsScene() {
 			}
 			detail={selection && <TripDetailPane key={selectionKey} {...selection} onClose={closeDetail} />}
 			placeholder={
-				<EmptyState
-					icon="map-outline"
-					title="No trip selected"
-					description="A trip’s legs and crew show here when you select it."
-				/>
+				<EmptyState icon="map-outline" title="No trip selected" description="Select one to see its legs and crew." />
 			}
 			onCloseDetail={closeDetail}
 		/>

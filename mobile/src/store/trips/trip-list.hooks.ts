@@ -1,18 +1,38 @@
-import { useQuery } from "@tanstack/react-query";
-import { fetchTripListPage, type TripFilters } from "../../model/trip-list.model";
+import type { Trip } from "@crewlark/domain/trips/trip.schema";
+import { type QueryClient, useQuery } from "@tanstack/react-query";
+import { fetchTripListPage, filterSavedTrips, type ListedTrip, type TripFilters } from "../../model/trip-list.model";
+import { useClock } from "../clock.hooks";
 import { useDebouncedValue } from "../debounced-value.hooks";
-import { usePagedQuery } from "../queries/paged-query.hooks";
-import { queryKeys } from "../queries/query-keys";
-import { useApi } from "../session/session.hooks";
+import { type PagedQuery, usePagedQuery } from "../queries/paged-query.hooks";
+import { isTripDetailKey, queryKeys } from "../queries/query-keys";
+import { useApi, useIsOffline, useSession } from "../session/session.hooks";
 
-export function useTripList({ category, dateRange, searchText }: TripFilters) {
-	const api = useApi();
+interface TripListQuery extends PagedQuery<ListedTrip> {
+	/** The filters that `data` matches. They lag behind the requested filters while those load. */
+	loadedFilters: TripFilters;
+}
+
+/** Offline, the saved trips take the place of the pages that cannot be fetched. */
+export function useTripList({ category, dateRange, searchText }: TripFilters): TripListQuery {
+	const { api, queryClient } = useSession();
+	const { now } = useClock();
+	const isOffline = useIsOffline();
 	const filters = { category, dateRange, searchText: useDebouncedValue(searchText.trim()) };
-	return usePagedQuery({
+	const query = usePagedQuery({
 		queryKey: [...queryKeys.tripLists, "filtered", filters],
 		fetchPage: (cursor) => fetchTripListPage(api, filters, cursor),
-		isTransient: filters.searchText !== "" || dateRange !== null,
+		isTransient: category !== "all" || dateRange !== null || filters.searchText !== "",
 	});
+	const loadedFilters = query.firstPage?.filters ?? filters;
+	const isComplete = query.data !== undefined && !query.hasNextPage;
+	if (!isOffline || isComplete) return { ...query, loadedFilters };
+
+	const loadedTrips = query.data ?? [];
+	const loadedIds = new Set(loadedTrips.map(({ id }) => id));
+	const savedTrips = listSavedTrips(queryClient).filter(({ id }) => !loadedIds.has(id));
+	const trips = [...loadedTrips, ...filterSavedTrips(savedTrips, loadedFilters, now)];
+	// Without a saved match the error stays, because the server may have one.
+	return trips.length > 0 ? { ...query, loadedFilters, data: trips, hasNextPage: false } : { ...query, loadedFilters };
 }
 
 export function useAttentionCount(): number {
@@ -22,4 +42,10 @@ export function useAttentionCount(): number {
 		queryFn: () => api.countAttentionTrips(),
 	});
 	return data?.count ?? 0;
+}
+
+function listSavedTrips(queryClient: QueryClient): Trip[] {
+	return queryClient
+		.getQueriesData<Trip>({ predicate: ({ queryKey }) => isTripDetailKey(queryKey) })
+		.flatMap(([, trip]) => trip ?? []);
 }

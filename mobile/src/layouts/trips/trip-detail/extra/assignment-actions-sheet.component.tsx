@@ -1,11 +1,11 @@
 import { checkSeatOffer, getAssignmentActions } from "@crewlark/domain/assignments/assignment-actions";
 import { type Assignment, ASSIGNMENT_STATE_LABELS } from "@crewlark/domain/assignments/assignment.schema";
 import { CREW_TYPE_LABELS } from "@crewlark/domain/users/user.schema";
+import { useDialPhone } from "../../../../components/dial-phone.hooks";
 import { ActionSheet, type SheetAction } from "../../../../components/sheets/action-sheet.component";
 import { formatCrewTypePlural } from "../../../../model/crew-roster.model";
 import { formatPhone } from "../../../../model/phone.model";
 import { useClock } from "../../../../store/clock.hooks";
-import { useServices } from "../../../../store/session/session.hooks";
 import type { TripDetailProps } from "./trip-detail-handlers";
 
 interface AssignmentActionsSheetProps extends TripDetailProps {
@@ -15,7 +15,7 @@ interface AssignmentActionsSheetProps extends TripDetailProps {
 
 export function AssignmentActionsSheet({ trip, assignment, handlers, onClose }: AssignmentActionsSheetProps) {
 	const { now } = useClock();
-	const { device } = useServices();
+	const dialPhone = useDialPhone();
 	const { id: assignmentId, userId, userName, userPhone, userActive, crewType, state } = assignment;
 	const { canReplace, canWithdraw } = getAssignmentActions(trip, assignment, now);
 	const canOfferSeat = state !== "accepted" && !checkSeatOffer(trip, crewType, now);
@@ -32,7 +32,7 @@ export function AssignmentActionsSheet({ trip, assignment, handlers, onClose }: 
 			description: formatPhone(userPhone),
 			icon: "call-outline",
 			isAvailableOffline: true,
-			onPress: () => void device.dialPhone(userPhone),
+			onPress: () => dialPhone(userPhone),
 		},
 		{ title: "View profile", icon: "person-outline", onPress: () => handlers.openUser(userId) },
 		...assignment.overlappingTrips.map((overlappingTrip): SheetAction => ({

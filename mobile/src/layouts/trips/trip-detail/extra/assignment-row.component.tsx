@@ -2,7 +2,7 @@ import { getAssignmentActions } from "@crewlark/domain/assignments/assignment-ac
 import type { Assignment } from "@crewlark/domain/assignments/assignment.schema";
 import { getReminderKind } from "@crewlark/domain/notifications/reminder-rules";
 import { CREW_TYPE_LABELS } from "@crewlark/domain/users/user.schema";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Avatar } from "../../../../components/avatar.component";
 import { Button } from "../../../../components/button.component";
 import { ChangeTint } from "../../../../components/change-tint.component";
@@ -19,7 +19,6 @@ import { DeliveryStatusLine, RemindButton } from "../../../notifications/deliver
 import type { TripDetailProps } from "./trip-detail-handlers";
 
 const AVATAR_SIZE = 40;
-const MIN_NAME_WIDTH = 96;
 
 const FLAG_APPEARANCES: Record<AssignmentFlag["kind"], { icon: IconName; color: ColorName }> = {
 	decline_reason: { icon: "chatbox-ellipses-outline", color: "text" },
@@ -95,12 +94,13 @@ export function AssignmentRow({ trip, assignment, isReadOnly, handlers }: Assign
 }
 
 function PersonSummary({ assignment }: { assignment: Assignment }) {
-	const { fontScale } = useWindowDimensions();
 	return (
 		<>
-			<Avatar name={assignment.userName} size={AVATAR_SIZE} />
+			<View style={styles.avatar}>
+				<Avatar name={assignment.userName} size={AVATAR_SIZE} />
+			</View>
 			<View style={styles.person}>
-				<View style={[styles.labels, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
+				<View style={styles.labels}>
 					<Text weight="semibold">{assignment.userName}</Text>
 					<Text variant="secondary" color="textMuted">
 						{CREW_TYPE_LABELS[assignment.crewType]}
@@ -143,7 +143,8 @@ const styles = StyleSheet.create({
 		gap: SPACING.xs,
 		marginLeft: SPACING.sm,
 	},
-	labels: { flexGrow: 1, flexShrink: 1 },
+	avatar: { alignSelf: "flex-start" },
+	labels: { flexGrow: 1, maxWidth: "100%" },
 	details: { gap: SPACING.xs, paddingLeft: SPACING.lg + AVATAR_SIZE + SPACING.md, paddingRight: SPACING.md },
 	flag: { flexDirection: "row", gap: SPACING.xs },
 	flagIcon: { marginTop: 2 },
