@@ -196,3 +196,13 @@ test("one tap adds the return leg", async ({ openApp }) => {
 		arriveAt: "2027-05-10T21:00:00.000Z",
 	});
 });
+
+test("a departure on a mistaken past date gets warnings", async ({ openApp }) => {
+	const page = await enterLegs(
+		openApp,
+		"Europe/Paris",
+		buildLeg("KTEB", "2027-02-10T09:00", "KPBI", "2027-03-10T12:00"),
+	);
+	await expect(page.getByText("The first departure is in the past.")).toBeVisible();
+	await expect(page.getByText("Leg 1 lasts over a day. Check its dates.")).toBeVisible();
+});

@@ -74,6 +74,19 @@ test("a known registration fills in its type, whatever its case and hyphens", as
 	await expect(getButton(page, /^Aircraft type/)).toContainText("Gulfstream G650");
 });
 
+test("an airport of a current trip is chosen in one tap, and the destination is asked for next", async ({
+	server,
+	openApp,
+}) => {
+	await createDraftTrip(server, admin);
+	const { page } = await openNewTrip(openApp, admin, { reducedMotion: "no-preference" });
+	await getLegField(page, 1, "From").click();
+	await expect(page.getByRole("searchbox")).toBeFocused();
+	await pressButton(page, /^KTEB Teterboro/);
+	await expect(page.getByRole("dialog", { name: "Where to?" }).getByRole("searchbox")).toBeFocused();
+	await expect(getVisibleText(page, "Leg 1, from KTEB")).toBeInViewport();
+});
+
 test("a tail swap to a new aircraft does not inherit the old type", async ({ server, openApp }) => {
 	const trip = await createPublishedTrip(server, admin);
 	const { page } = await openTripAction(openApp, admin, trip.code, "Edit trip");

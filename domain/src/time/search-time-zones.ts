@@ -39,9 +39,17 @@ export function buildTimeZoneIndex(instant: Instant): TimeZoneEntry[] {
 		});
 }
 
-/** Lists the zones in which every word of `query` starts a word. An exact city ranks first, then whole words. */
+/**
+ * Lists the zones in which every word of `query` starts a word. An exact city ranks first, then whole words.
+ * A blank `query` lists every zone by city.
+ */
 export function searchTimeZones(index: readonly TimeZoneEntry[], query: string): string[] {
 	const normalizedQuery = normalizeText(query);
+	if (normalizedQuery === "") {
+		return index
+			.map(({ timeZone }) => timeZone)
+			.sort((first, second) => (formatZoneCity(first) < formatZoneCity(second) ? -1 : 1));
+	}
 	const words = normalizedQuery.split(" ");
 	const computeScore = ({ timeZone, searchText }: TimeZoneEntry) =>
 		Number(searchText.includes(` ${normalizedQuery} `)) +

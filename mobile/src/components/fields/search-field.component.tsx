@@ -6,7 +6,10 @@ import { Icon } from "../icon.component";
 import { createThemedStyles } from "../theme.hooks";
 import { TextInput, type TextInputProps } from "./text-input.component";
 
-interface SearchFieldProps extends Pick<TextInputProps, "autoFocus" | "autoCapitalize" | "onSubmitEditing"> {
+export interface SearchFieldProps extends Pick<
+	TextInputProps,
+	"ref" | "autoFocus" | "autoCapitalize" | "onSubmitEditing"
+> {
 	/** The placeholder and the accessible name. */
 	label: string;
 	value: string;

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetView, useBottomSheet } from "@gorhom/bottom-sheet";
-import { type ReactNode, useState } from "react";
+import { createContext, type ReactNode, useState } from "react";
 import { Keyboard, useWindowDimensions, View, type ViewProps } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -11,6 +11,9 @@ import { SheetHeader, type SheetHeaderProps } from "./sheet-header.component";
 
 const ANIMATION_CONFIG = { duration: 220 };
 const ESTIMATED_HANDLE_HEIGHT = 64;
+
+/** False while a bottom sheet slides in. Focusing an input before then displaces the sheet. */
+export const HasSheetOpenedContext = createContext(true);
 
 export interface SheetFrameProps {
 	header: SheetHeaderProps;
@@ -30,6 +33,7 @@ export function BottomSheetFrame({ header, tall, canDismissByGesture, children }
 	const insets = useSafeAreaInsets();
 	const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
 	const [handleHeight, setHandleHeight] = useState(ESTIMATED_HANDLE_HEIGHT);
+	const [hasOpened, setHasOpened] = useState(false);
 	const topInset = insets.top + SPACING.md;
 	const maxHeight = window.height - topInset - handleHeight - keyboardHeight;
 
@@ -49,6 +53,7 @@ export function BottomSheetFrame({ header, tall, canDismissByGesture, children }
 				handleComponent={Handle}
 				backgroundComponent={Background}
 				style={{ marginHorizontal: Math.max(insets.left, insets.right, (window.width - MAX_CONTENT_WIDTH) / 2) }}
+				onChange={(index) => setHasOpened(index >= 0)}
 				onClose={header.onClose}
 			>
 				<BottomSheetView>
@@ -59,7 +64,9 @@ export function BottomSheetFrame({ header, tall, canDismissByGesture, children }
 							paddingBottom: keyboardHeight > 0 ? 0 : insets.bottom,
 						}}
 					>
-						<IsInBottomSheetContext value>{children}</IsInBottomSheetContext>
+						<IsInBottomSheetContext value>
+							<HasSheetOpenedContext value={hasOpened}>{children}</HasSheetOpenedContext>
+						</IsInBottomSheetContext>
 					</View>
 				</BottomSheetView>
 			</BottomSheet>

@@ -1,9 +1,10 @@
 import { Divider } from "@ui-kitten/components";
-import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
-import { FlatList, StyleSheet } from "react-native";
+import { type ReactElement, useContext, useEffect, useEffectEvent, useRef, useState } from "react";
+import { FlatList, StyleSheet, type TextInput } from "react-native";
 import { SPACING } from "../../model/metrics.model";
-import { SearchField } from "../fields/search-field.component";
+import { SearchField, type SearchFieldProps } from "../fields/search-field.component";
 import { ListRow, type ListRowProps } from "../list-row.component";
+import { HasSheetOpenedContext } from "./bottom-sheet-frame.component";
 import type { SheetHeaderProps } from "./sheet-header.component";
 import { Sheet } from "./sheet.component";
 
@@ -46,8 +47,7 @@ export function SearchSheet({
 
 	return (
 		<Sheet tall {...header}>
-			<SearchField
-				autoFocus
+			<FocusedSearchField
 				autoCapitalize={autoCapitalize}
 				label={searchLabel}
 				value={searchText}
@@ -71,6 +71,15 @@ export function SearchSheet({
 			/>
 		</Sheet>
 	);
+}
+
+function FocusedSearchField(props: SearchFieldProps) {
+	const inputRef = useRef<TextInput>(null);
+	const hasSheetOpened = useContext(HasSheetOpenedContext);
+	useEffect(() => {
+		if (hasSheetOpened) inputRef.current?.focus();
+	}, [hasSheetOpened]);
+	return <SearchField ref={inputRef} {...props} />;
 }
 
 function Separator() {

@@ -5,6 +5,7 @@ import { CardGroup } from "../../../../components/card.component";
 import { IconButton } from "../../../../components/icon-button.component";
 import { Text } from "../../../../components/text.component";
 import { SwitchRow } from "../../../../components/toggle-rows.component";
+import { RouteText } from "../../../../components/trips/route-text.component";
 import { SPACING } from "../../../../model/metrics.model";
 import { DelayAmount } from "./delay-amount.component";
 import { DelayPreview } from "./delay-preview.component";
@@ -32,7 +33,7 @@ export function DelayFields({ legs, delay, onChange }: DelayFieldsProps) {
 							onPress={() => onChange({ ...delay, legIndex: legIndex - 1 })}
 						/>
 						<View accessible aria-live="polite" style={styles.legName}>
-							<Text weight="bold" align="center">{`${leg.origin} → ${leg.destination}`}</Text>
+							<RouteText route={[leg.origin, leg.destination]} variant="input" />
 							<Text variant="secondary" color="textMuted" align="center">{`Leg ${leg.seq} of ${legs.length}`}</Text>
 						</View>
 						<IconButton
@@ -59,5 +60,5 @@ export function DelayFields({ legs, delay, onChange }: DelayFieldsProps) {
 
 const styles = StyleSheet.create({
 	legSelector: { flexDirection: "row", alignItems: "center", padding: SPACING.xs },
-	legName: { flex: 1 },
+	legName: { flex: 1, alignItems: "center" },
 });

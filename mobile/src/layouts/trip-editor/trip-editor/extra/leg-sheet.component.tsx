@@ -70,7 +70,7 @@ export function LegSheet({ sheet, legs, frequentAirports, onLegsChange, onSheetC
 			return (
 				<TimeZoneSheet
 					title={`Time zone of ${code}`}
-					subtitle="Applies to every leg of this trip that stops there"
+					subtitle="For every leg that stops there"
 					value={timeZone}
 					onSelect={(chosenTimeZone) => applyEdit(setAirportTimeZone(legs, code, chosenTimeZone))}
 					onClose={closeSheet}

@@ -53,14 +53,14 @@ const ReloadSheet = createSheet(function ReloadSheet({
 	return (
 		<Sheet
 			title="Keep your edits?"
-			subtitle={`${latestTrip.updatedByName} saved this trip while you were editing`}
+			subtitle={`${latestTrip.updatedByName} saved first`}
 			onClose={onClose}
 			footer={
 				<>
 					{conflicts.length > 0 && (
 						<Banner
 							tone="warning"
-							message={`You both changed ${conflicts.join(" and ")}. There, keeping your edits replaces theirs.`}
+							message={`You both changed ${conflicts.join(" and ")}. If you keep your edits, yours replaces theirs.`}
 						/>
 					)}
 					<ButtonRow>

@@ -1,10 +1,11 @@
+import { DAY_MS } from "@crewlark/domain/time/duration";
 import { formatDateRange } from "@crewlark/domain/time/time-format";
 import { hasReached } from "@crewlark/domain/trips/trip-deadlines";
 import type { TripReference } from "@crewlark/domain/trips/trip-reference.schema";
 import type { Trip } from "@crewlark/domain/trips/trip.schema";
 import { useWatch } from "react-hook-form";
 import { Banner } from "../../../../components/banner.component";
-import { computeInterval } from "../../../../model/leg-values.model";
+import { computeInterval, computeLegDurationMs } from "../../../../model/leg-values.model";
 import { useClock } from "../../../../store/clock.hooks";
 import { useAircraftConflicts } from "../../../../store/trip-editor/trip-aircraft.hooks";
 import type { TripForm } from "../../../../store/trip-editor/trip-form.hooks";
@@ -18,7 +19,7 @@ interface ScheduleWarningsProps {
 	excludedTripId: string;
 }
 
-/** Likely mistakes that never block a save: a busy aircraft, and a departure that was set in the past. */
+/** Likely mistakes that never block a save: a busy aircraft, a departure in the past, and an implausibly long leg. */
 export function ScheduleWarnings({ form: { control }, trip, excludedTripId }: ScheduleWarningsProps) {
 	const { now, today } = useClock();
 	const [registration, legs] = useWatch({ control, name: ["aircraft.registration", "legs"] });
@@ -26,6 +27,7 @@ export function ScheduleWarnings({ form: { control }, trip, excludedTripId }: Sc
 	const conflicts = useAircraftConflicts(registration, interval, excludedTripId);
 	const hasStarted = trip !== undefined && trip.status !== "draft" && hasReached(trip.startAt, now);
 	const isSetInPast = !hasStarted && interval !== null && hasReached(interval.startAt, now);
+	const longLegIndex = legs.findIndex((leg) => (computeLegDurationMs(leg) ?? 0) > DAY_MS);
 
 	return (
 		<>
@@ -33,6 +35,14 @@ export function ScheduleWarnings({ form: { control }, trip, excludedTripId }: Sc
 				<Banner flush tone="warning" message={`${registration} is already on ${describeTrips(conflicts, today)}.`} />
 			)}
 			{isSetInPast && <Banner flush tone="warning" icon="time" message="The first departure is in the past." />}
+			{longLegIndex !== -1 && (
+				<Banner
+					flush
+					tone="warning"
+					icon="time"
+					message={`Leg ${longLegIndex + 1} lasts over a day. Check its dates.`}
+				/>
+			)}
 		</>
 	);
 }
