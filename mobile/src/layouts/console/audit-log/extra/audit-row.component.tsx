@@ -6,7 +6,7 @@ import { Icon, type IconName } from "../../../../components/icon.component";
 import { Text } from "../../../../components/text.component";
 import { createThemedStyles } from "../../../../components/theme.hooks";
 import { Touchable } from "../../../../components/touchable.component";
-import { getDayHeading } from "../../../../model/console.model";
+import { getDayHeading } from "../../../../model/day-heading.model";
 import { RADIUS, SPACING } from "../../../../model/metrics.model";
 import { useClock } from "../../../../store/clock.hooks";
 
@@ -26,7 +26,7 @@ interface AuditRowProps {
 export function AuditRow({ entry, previousEntry, onOpenTrip }: AuditRowProps) {
 	const styles = useStyles();
 	const clock = useClock();
-	const dayHeading = getDayHeading(entry, previousEntry, clock);
+	const dayHeading = getDayHeading(entry.at, previousEntry?.at, clock);
 	const { tripId } = entry;
 	const content = (
 		<>
