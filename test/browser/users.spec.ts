@@ -51,6 +51,15 @@ test("an empty invitation reports every missing value", async () => {
 	await expect(page.getByRole("alert")).toHaveText([/Enter a name/, /Enter an e-mail address/, /Choose a crew type/]);
 });
 
+test("a missing crew type is scrolled into view on a phone in landscape", async () => {
+	await page.setViewportSize(VIEWPORTS.phoneLandscape);
+	await pressButton(page, "Invite");
+	await page.getByRole("textbox", { name: "Name" }).fill("Abe Stone");
+	await page.getByRole("textbox", { name: "E-mail" }).fill("abe@example.com");
+	await pressButton(page, "Send invitation");
+	await expect(getVisibleText(page, "Choose a crew type.")).toBeInViewport();
+});
+
 test("an invitation whose response is lost is reported as sent", async () => {
 	await page.route("**/users", async (route) => {
 		if (route.request().method() !== "POST") return route.fallback();

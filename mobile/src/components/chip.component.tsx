@@ -74,6 +74,7 @@ const useStyles = createThemedStyles((colors) => ({
 		minHeight: 40,
 		flexDirection: "row",
 		alignItems: "center",
+		justifyContent: "center",
 		gap: SPACING.sm,
 		paddingHorizontal: SPACING.lg,
 		borderRadius: RADIUS.pill,

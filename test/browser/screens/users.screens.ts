@@ -3,6 +3,7 @@ import { getButton, getVisibleText, openTab, pressButton } from "../support/acti
 import { defineScreen } from "../support/define-screen";
 import { VIEWPORTS } from "../support/environment";
 import { test } from "../support/fixtures";
+import { stubResponse } from "../support/stub-response";
 
 test.use({ hasSampleFirm: true });
 
@@ -36,6 +37,22 @@ defineScreen("users", async (fixtures) => {
 	return (await openUsers(fixtures)).page;
 });
 
+defineScreen("users-loading", async ({ openApp, getSampleUser }) => {
+	const { page } = await openApp(await getSampleUser("Dana Whitlock"));
+	await page.route("**/users", () => undefined);
+	await openTab(page, "Users");
+	await page.getByRole("progressbar", { name: "Loading" }).waitFor();
+	return page;
+});
+
+defineScreen("users-crashed", async ({ openApp, getSampleUser }) => {
+	const { page } = await openApp(await getSampleUser("Dana Whitlock"));
+	await stubResponse(page, /^\/users$/, { json: { items: [{ id: "malformed" }], nextCursor: null } });
+	await openTab(page, "Users");
+	await getButton(page, "Try again").waitFor();
+	return page;
+});
+
 defineScreen("users-invite", async (fixtures) => {
 	const { page } = await openUsers(fixtures);
 	await submitInvitation(page, { name: "Ana Ruiz", email: "ana.ruiz@example.com", position: "Pilot" });
@@ -65,7 +82,9 @@ defineScreen("user-worst-case-offline", async (fixtures) => {
 	await getUserRow(page, LONG_NAME).click();
 	await getVisibleText(page, "No open offers or accepted trips").waitFor();
 	await setOffline(true);
-	await getVisibleText(page, /Reconnect to make changes/).waitFor();
+	await getVisibleText(page, /Reconnect to make changes/)
+		.first()
+		.waitFor();
 	return page;
 });
 

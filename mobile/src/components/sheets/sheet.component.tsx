@@ -1,4 +1,4 @@
-import { type ReactNode, useContext } from "react";
+import { type ReactNode, type Ref, useContext } from "react";
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { SPACING } from "../../model/metrics.model";
 import { useBackHandler } from "../back-handler.hooks";
@@ -16,11 +16,13 @@ interface SheetProps extends SheetHeaderProps {
 	hasUnsavedInput?: boolean;
 	/** Pinned below the content. */
 	footer?: ReactNode;
+	/** The scroll view around `children`. Unset for a `tall` sheet. */
+	scrollRef?: Ref<ScrollView>;
 	children?: ReactNode;
 }
 
 /** A bottom sheet on phones and a centred panel on tablets. Render it in a component wrapped by `createSheet`. */
-export function Sheet({ tall = false, hasUnsavedInput = false, footer, children, ...header }: SheetProps) {
+export function Sheet({ tall = false, hasUnsavedInput = false, footer, scrollRef, children, ...header }: SheetProps) {
 	const styles = useStyles();
 	const Frame = useWindowLayout().hasTwoPanes ? CenteredSheetFrame : BottomSheetFrame;
 	useBackHandler(useContext(IsSheetVisibleContext), header.onClose);
@@ -45,6 +47,7 @@ export function Sheet({ tall = false, hasUnsavedInput = false, footer, children,
 						<View style={styles.tallContent}>{children}</View>
 					) : (
 						<ScrollView
+							ref={scrollRef}
 							keyboardShouldPersistTaps="handled"
 							alwaysBounceVertical={false}
 							style={styles.scroll}

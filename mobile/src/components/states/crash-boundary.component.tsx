@@ -1,5 +1,5 @@
 import { MAX_ERROR_MESSAGE_LENGTH } from "@crewlark/domain/diagnostics/diagnostics.schema";
-import { type ErrorInfo, type ReactNode, useEffect } from "react";
+import { type ErrorInfo, type ReactNode, useEffect, useState } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { View } from "react-native";
 import { queryKeys } from "../../store/queries/query-keys";
@@ -46,13 +46,15 @@ function CrashFallback({ action }: { action: ButtonProps }) {
 	const styles = useStyles();
 	const { queryClient, refreshQueries } = useSession();
 	const isOffline = useIsOffline();
+	// The first render precedes the unmount of the crashed screen, so this includes that screen's queries.
+	const [queriesActiveAtCrash] = useState(() => new Set(queryClient.getQueryCache().findAll({ type: "active" })));
 
-	// A cached response may have caused the crash, and would repeat it. Offline, the cache cannot be refilled.
+	// A response that the screen cached may have caused the crash, and would repeat it. Offline, it cannot be replaced.
 	useEffect(() => {
 		if (isOffline) return;
-		queryClient.removeQueries({ type: "inactive" });
+		queryClient.removeQueries({ type: "inactive", predicate: (query) => queriesActiveAtCrash.has(query) });
 		refreshQueries([queryKeys.all]);
-	}, [isOffline, queryClient, refreshQueries]);
+	}, [isOffline, queriesActiveAtCrash, queryClient, refreshQueries]);
 
 	return (
 		<View style={styles.fallback}>

@@ -3,7 +3,6 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { Banner } from "../../components/banner.component";
 import { Button } from "../../components/button.component";
-import { SearchField } from "../../components/fields/search-field.component";
 import { ScreenHeader } from "../../components/screen/screen-header.component";
 import { Screen } from "../../components/screen/screen.component";
 import { SplitView, useDetailSelection } from "../../components/screen/split-view.component";
@@ -28,11 +27,7 @@ export function UsersScene() {
 			main={<UserListPane selectedUserId={selection} onOpenUser={openDetail} />}
 			detail={selection === null ? null : <UserDetailPane key={selection} userId={selection} onClose={closeDetail} />}
 			placeholder={
-				<EmptyState
-					icon="person-outline"
-					title="Select a person"
-					description="Their contact details and upcoming trips show here."
-				/>
+				<EmptyState icon="person-outline" title="Select a person" description="See their contact details and trips." />
 			}
 			onCloseDetail={closeDetail}
 		/>
@@ -69,10 +64,12 @@ function UserListPane({
 				/>
 			}
 			toolbar={
-				<>
-					<SearchField label="Search name, e-mail or phone" value={searchText} onChangeText={setSearchText} />
-					<UserFilterBar filters={filters} onChange={setFilters} />
-				</>
+				<UserFilterBar
+					searchText={searchText}
+					filters={filters}
+					onSearchTextChange={setSearchText}
+					onFiltersChange={setFilters}
+				/>
 			}
 		>
 			{deletionRequestCount > 0 && !filters.deletionRequested && (

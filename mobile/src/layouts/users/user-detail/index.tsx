@@ -70,6 +70,7 @@ export function UserDetailLayout({
 							: "Nothing is erased until an admin completes the request."
 					}
 				>
+					{!isOwnAccount && <CommandStatus />}
 					{!isOwnAccount && (
 						<Button
 							appearance="danger"

@@ -1,9 +1,9 @@
 import { ApiError } from "@crewlark/domain/api/api-error";
 import { invitationInputSchema } from "@crewlark/domain/users/user.schema";
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { Controller, useForm, useWatch } from "react-hook-form";
-import { Keyboard } from "react-native";
+import type { ScrollView } from "react-native";
 import type { z } from "zod";
 import { Button } from "../../../components/button.component";
 import { FormTextField } from "../../../components/fields/form-text-field.component";
@@ -32,6 +32,15 @@ export function UserForm({ defaultValues, emailHint, submitLabel, onSubmit, ...h
 	});
 	const isContractor = useWatch({ control, name: "role" }) === "contractor";
 
+	// An invalid text field takes focus. The role and the crew type cannot, so their errors are scrolled into view.
+	const scrollRef = useRef<ScrollView>(null);
+	const { errors, submitCount } = formState;
+	const hasTextError = Boolean(errors.name ?? errors.email ?? errors.phone);
+	const revealChoiceError = useEffectEvent(() => {
+		if (!hasTextError && (errors.role ?? errors.crewType)) scrollRef.current?.scrollToEnd();
+	});
+	useEffect(() => revealChoiceError(), [submitCount]);
+
 	function showRejection(error: Error): void {
 		if (!(error instanceof ApiError && error.fields)) return setSubmitError(error);
 		for (const [field, message] of Object.entries(error.fields)) {
@@ -47,6 +56,7 @@ export function UserForm({ defaultValues, emailHint, submitLabel, onSubmit, ...h
 	return (
 		<Sheet
 			{...header}
+			scrollRef={scrollRef}
 			hasUnsavedInput={formState.isDirty}
 			footer={
 				<>
@@ -55,11 +65,7 @@ export function UserForm({ defaultValues, emailHint, submitLabel, onSubmit, ...h
 						label={submitLabel}
 						loading={formState.isSubmitting}
 						disabled={isOffline}
-						onPress={() => {
-							// The keyboard would cover an error on the role or the crew type.
-							Keyboard.dismiss();
-							void submitForm();
-						}}
+						onPress={() => void submitForm()}
 					/>
 				</>
 			}

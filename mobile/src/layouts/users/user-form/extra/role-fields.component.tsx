@@ -48,12 +48,9 @@ export function CrewTypeField({ value, error, onChange }: ChoiceFieldProps<CrewT
 		<ChoiceFrame label="Crew type" error={error}>
 			<View role="radiogroup" aria-label="Crew type" style={styles.chips}>
 				{CREW_TYPES.map((crewType) => (
-					<Chip
-						key={crewType}
-						label={CREW_TYPE_LABELS[crewType]}
-						selected={crewType === value}
-						onPress={() => onChange(crewType)}
-					/>
+					<View key={crewType} style={styles.cell}>
+						<Chip label={CREW_TYPE_LABELS[crewType]} selected={crewType === value} onPress={() => onChange(crewType)} />
+					</View>
 				))}
 			</View>
 		</ChoiceFrame>
@@ -75,4 +72,5 @@ function ChoiceFrame({ label, error, children }: { label: string; error?: string
 const styles = StyleSheet.create({
 	frame: { gap: SPACING.sm },
 	chips: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+	cell: { flexGrow: 1, minWidth: "48%" },
 });

@@ -1,6 +1,10 @@
 import { CREW_TYPE_LABELS, CREW_TYPES, ROLE_LABELS, ROLES } from "@crewlark/domain/users/user.schema";
+import { StyleSheet, View } from "react-native";
 import { Chip, ChipBar } from "../../../../components/chip.component";
+import { SearchField } from "../../../../components/fields/search-field.component";
 import { FilterChip } from "../../../../components/filter-chip.component";
+import { useWindowLayout } from "../../../../components/theme.hooks";
+import { SPACING } from "../../../../model/metrics.model";
 import { applyCrewTypeFilter, applyRoleFilter, type UserFilters } from "../../../../model/user-filters.model";
 
 const ROLE_OPTIONS = ROLES.map((value) => ({ value, label: ROLE_LABELS[value] }));
@@ -10,45 +14,63 @@ const STATUS_OPTIONS = [
 	{ value: false, label: "Inactive" },
 ];
 
-export function UserFilterBar({
-	filters,
-	onChange,
-}: {
+interface UserFilterBarProps {
+	searchText: string;
 	filters: UserFilters;
-	onChange: (filters: UserFilters) => void;
-}) {
+	onSearchTextChange: (searchText: string) => void;
+	onFiltersChange: (filters: UserFilters) => void;
+}
+
+export function UserFilterBar({ searchText, filters, onSearchTextChange, onFiltersChange }: UserFilterBarProps) {
+	const { isShort } = useWindowLayout();
 	return (
-		<ChipBar>
-			{filters.deletionRequested && (
-				<Chip
-					selected
-					role="checkbox"
-					label="Deletion requests"
-					trailingIcon="close"
-					onPress={() => onChange({ ...filters, deletionRequested: undefined })}
-				/>
-			)}
-			<FilterChip
-				label="Role"
-				clearLabel="All roles"
-				options={ROLE_OPTIONS}
-				value={filters.role}
-				onChange={(role) => onChange(applyRoleFilter(filters, role))}
+		<View style={isShort ? styles.singleRow : styles.twoRows}>
+			<SearchField
+				label="Search name, e-mail or phone"
+				value={searchText}
+				onChangeText={onSearchTextChange}
+				style={isShort && styles.column}
 			/>
-			<FilterChip
-				label="Crew type"
-				clearLabel="All crew types"
-				options={CREW_TYPE_OPTIONS}
-				value={filters.crewType}
-				onChange={(crewType) => onChange(applyCrewTypeFilter(filters, crewType))}
-			/>
-			<FilterChip
-				label="Status"
-				clearLabel="Active and inactive"
-				options={STATUS_OPTIONS}
-				value={filters.active}
-				onChange={(active) => onChange({ ...filters, active })}
-			/>
-		</ChipBar>
+			<View style={isShort && styles.column}>
+				<ChipBar>
+					{filters.deletionRequested && (
+						<Chip
+							selected
+							role="checkbox"
+							label="Deletion requests"
+							trailingIcon="close"
+							onPress={() => onFiltersChange({ ...filters, deletionRequested: undefined })}
+						/>
+					)}
+					<FilterChip
+						label="Role"
+						clearLabel="All roles"
+						options={ROLE_OPTIONS}
+						value={filters.role}
+						onChange={(role) => onFiltersChange(applyRoleFilter(filters, role))}
+					/>
+					<FilterChip
+						label="Crew type"
+						clearLabel="All crew types"
+						options={CREW_TYPE_OPTIONS}
+						value={filters.crewType}
+						onChange={(crewType) => onFiltersChange(applyCrewTypeFilter(filters, crewType))}
+					/>
+					<FilterChip
+						label="Status"
+						clearLabel="Active and inactive"
+						options={STATUS_OPTIONS}
+						value={filters.active}
+						onChange={(active) => onFiltersChange({ ...filters, active })}
+					/>
+				</ChipBar>
+			</View>
+		</View>
 	);
 }
+
+const styles = StyleSheet.create({
+	twoRows: { gap: SPACING.sm },
+	singleRow: { flexDirection: "row", alignItems: "center", gap: SPACING.lg },
+	column: { flex: 1 },
+});
