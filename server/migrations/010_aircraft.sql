@@ -6,15 +6,14 @@ create table aircraft (
 	active boolean not null default true
 );
 
--- The caller's latest trips are checked first, because those are the ones that they usually read.
+-- A contractor can read the aircraft of the trips that they can read.
 create function app.is_assigned_to_aircraft(target_aircraft_id uuid) returns boolean
 language plpgsql stable security definer set search_path = public, pg_temp as $$
 begin
-	perform from assignments as assignment
-	where assignment.user_id = app.get_caller_id() and assignment.state <> 'withdrawn'
-		and (select aircraft_id = target_aircraft_id and status <> 'draft' from trips where id = assignment.trip_id)
-	order by assignment.trip_end_at desc limit 1;
-	return found;
+	return exists (
+		select from assignments as assignment
+		where assignment.user_id = app.get_caller_id() and assignment.trip_aircraft_id = target_aircraft_id
+			and assignment.state <> 'withdrawn' and (select status from trips where id = assignment.trip_id) <> 'draft');
 end $$;
 grant execute on function app.is_assigned_to_aircraft to crewlark_app;
 

@@ -13,13 +13,15 @@ create table assignments (
 	-- Whether legs, times or aircraft now differ from seen_version.
 	has_pending_change boolean not null default false,
 	acknowledged_at timestamptz,
-	-- Copied from the trip by triggers, so that one index answers overlap and nearest-trip lookups.
+	-- Copied from the trip by triggers, so that one index answers overlap, nearest-trip and aircraft lookups.
 	trip_start_at timestamptz not null,
-	trip_end_at timestamptz not null
+	trip_end_at timestamptz not null,
+	trip_aircraft_id uuid not null
 );
 create unique index assignments_open_idx on assignments (trip_id, user_id) where state in ('offered', 'accepted');
 create index assignments_trip_idx on assignments (trip_id, user_id);
-create index assignments_user_idx on assignments (user_id, trip_end_at) include (trip_start_at, state, trip_id);
+create index assignments_user_idx on assignments (user_id, trip_end_at)
+	include (trip_start_at, state, trip_id, trip_aircraft_id);
 
 alter table assignments enable row level security;
 create policy system_select on assignments for select to crewlark_system using (true);
@@ -70,7 +72,8 @@ create trigger count_updated_acceptance after update of state on assignments
 create function private.copy_trip_columns() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
-	select version, start_at, end_at into new.seen_version, new.trip_start_at, new.trip_end_at
+	select version, start_at, end_at, aircraft_id
+	into new.seen_version, new.trip_start_at, new.trip_end_at, new.trip_aircraft_id
 	from trips where id = new.trip_id;
 	return new;
 end $$;
@@ -78,16 +81,17 @@ end $$;
 create trigger copy_trip_columns before insert on assignments
 	for each row execute function private.copy_trip_columns();
 
-create function private.propagate_trip_times() returns trigger
+create function private.propagate_trip_columns() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
-	update assignments set trip_start_at = new.start_at, trip_end_at = new.end_at where trip_id = new.id;
+	update assignments set trip_start_at = new.start_at, trip_end_at = new.end_at, trip_aircraft_id = new.aircraft_id
+	where trip_id = new.id;
 	return null;
 end $$;
 
-create trigger propagate_times after update of start_at, end_at on trips
-	for each row when (old.start_at <> new.start_at or old.end_at <> new.end_at)
-	execute function private.propagate_trip_times();
+create trigger propagate_columns after update of start_at, end_at, aircraft_id on trips
+	for each row when (old.start_at <> new.start_at or old.end_at <> new.end_at or old.aircraft_id <> new.aircraft_id)
+	execute function private.propagate_trip_columns();
 
 -- Needs attention checks each assignee against the deactivated users.
 create index users_inactive_idx on users (id) where not active;

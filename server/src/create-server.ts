@@ -1,4 +1,3 @@
-import helmet from "@fastify/helmet";
 import rateLimit from "@fastify/rate-limit";
 import websocket from "@fastify/websocket";
 import { SECOND_MS } from "@crewlark/domain/time/duration";
@@ -28,9 +27,10 @@ import {
 import { registerOpenApi } from "./http/openapi";
 import { RequestLogController, serializeRequest } from "./http/request-log";
 import { createRouter } from "./http/router";
+import { registerSecurityHeaders } from "./http/security-headers";
 import { createMailer } from "./mail/mailer";
 import { registerMessages } from "./messages/message.feature";
-import { listPushDevices } from "./notifications/device-token.queries";
+import { createPushDeviceLoader } from "./notifications/device-token.queries";
 import { registerNotifications } from "./notifications/notification.feature";
 import type { PushGatewayFactory } from "./notifications/push-gateway";
 import { registerRealtime } from "./realtime/realtime.feature";
@@ -89,7 +89,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
 
 	const database = createDatabase(settings.DATABASE_URL, app.log);
 	const pushGateway = await options.createPushGateway?.({
-		tokensFor: (userId) => listPushDevices(database.system, userId, clock.now()),
+		tokensFor: createPushDeviceLoader(database.system, clock),
 	});
 	const context: ServerContext = {
 		settings,
@@ -111,7 +111,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
 
 	registerErrorHandlers(app, context);
 	await options.configureApp?.(app);
-	await app.register(helmet);
+	registerSecurityHeaders(app);
 	await app.register(rateLimit, { global: false, errorResponseBuilder: createRateLimitError });
 	await app.register(websocket, { options: { maxPayload: limits.frameBytes } });
 	await registerOpenApi(app, settings);

@@ -1,21 +1,28 @@
 import { SECOND_MS } from "@crewlark/domain/time/duration";
 import type { FastifyInstance } from "fastify";
+import { destination } from "pino";
 import { systemClock } from "./core/clock";
-import type { Limits } from "./core/limits";
 import { parseSettings, StartupError } from "./core/settings";
-import { createServer } from "./create-server";
+import { createServer, type ServerOptions } from "./create-server";
 import { loadPushGatewayFactory } from "./notifications/load-push-gateway";
 
 /** Longer than the SMTP and push timeouts, and shorter than the 30 seconds that most supervisors allow. */
 const SHUTDOWN_TIMEOUT_MS = 25 * SECOND_MS;
 
+/** Lines are written 8 KB at a time, at least every 100 ms and on exit, instead of in one system call each. */
+const LOG_BUFFER_OPTIONS = { sync: false, minLength: 8192, periodicFlush: 100 };
+
 /** Serves with the settings in `environment` until the process receives SIGINT or SIGTERM. */
-export async function startServer(environment: NodeJS.ProcessEnv, limits?: Partial<Limits>): Promise<void> {
+export async function startServer(
+	environment: NodeJS.ProcessEnv,
+	options?: Pick<ServerOptions, "limits" | "configureApp">,
+): Promise<void> {
 	const settings = parseSettings(environment);
 	const createPushGateway = settings.PUSH_GATEWAY_MODULE
 		? await loadPushGatewayFactory(settings.PUSH_GATEWAY_MODULE)
 		: undefined;
-	const { app } = await createServer({ settings, clock: systemClock, createPushGateway, limits });
+	const log = { level: "info", stream: destination(LOG_BUFFER_OPTIONS) };
+	const { app } = await createServer({ settings, clock: systemClock, createPushGateway, log, ...options });
 
 	let shutdown: Promise<void> | undefined;
 	for (const signal of ["SIGINT", "SIGTERM"]) {

@@ -12,7 +12,7 @@ export async function startPushReceiver() {
 		// A killed sender can abort its request.
 		const push = await json(request).catch(() => null);
 		if (!push || mode === "hang") return;
-		if (mode === "accept") pushes.push(push);
+		if (mode === "accept") pushes.push({ ...push, receivedMs: performance.now() });
 		response.writeHead(mode === "accept" ? 204 : 503).end();
 	});
 	await once(server.listen(0, "127.0.0.1"), "listening");

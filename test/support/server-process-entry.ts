@@ -1,4 +1,4 @@
 import { runEntryPoint } from "@crewlark/server/core/run-entry-point";
 import { startServer } from "@crewlark/server/start-server";
 
-runEntryPoint(() => startServer(process.env, JSON.parse(process.argv[2])));
+runEntryPoint(() => startServer(process.env, { limits: JSON.parse(process.argv[2]) }));

@@ -11,7 +11,6 @@ import { checkTripTakesOffers } from "@crewlark/domain/trips/trip-actions";
 import { checkOfferOverlaps } from "@crewlark/domain/trips/trip-overlap";
 import { sql } from "kysely";
 import { writeAuditEntries } from "../audit/write-audit-entries";
-import { prepareQuery } from "../database/prepared-statements";
 import type { RouteRequest } from "../http/router";
 import { createTripNotices } from "../notifications/create-notices";
 import { createAssignmentAuditEntry, requireTrip, settleTripStatus, type TripCommand } from "../trips/trip-command";
@@ -51,12 +50,12 @@ export async function replaceAssignment(
 
 /** Resolves to one row per distinct id, in the order of `userIds`. */
 async function loadInvitees({ transaction, trip }: TripCommand, userIds: string[]): Promise<InviteeRow[]> {
-	const { rows } = await prepareQuery(sql<InviteeRow>`
+	const { rows } = await sql<InviteeRow>`
 		select users.id, users.name, users.active, users.crew_type,
 			${buildOverlappingTripsJson(sql`users.id`)} as overlapping_trips
 		from users, trips as trip
 		where users.id = any (${userIds}) and users.role = 'contractor' and trip.id = ${trip.id}
-		order by array_position(${userIds}, users.id)`).execute(transaction);
+		order by array_position(${userIds}, users.id)`.execute(transaction);
 	if (rows.length < new Set(userIds).size) {
 		throw createValidationError({ userIds: "Only contractors can be offered a trip." });
 	}

@@ -1,3 +1,4 @@
+import { setTimeout as delay } from "node:timers/promises";
 import type { FastifyInstance } from "fastify";
 import { recordError } from "../diagnostics/record-error";
 import type { ServerContext } from "./server-context";
@@ -8,6 +9,8 @@ export interface SweepJobOptions {
 	/** A NOTIFY channel that starts a sweep immediately. */
 	wakeChannel?: string;
 	intervalMs?: number;
+	/** A pause after a sweep. The requests that arrive during it share the next batch. */
+	cooldownMs?: number;
 }
 
 /**
@@ -18,7 +21,7 @@ export interface SweepJobOptions {
 export function registerSweepJob(
 	app: FastifyInstance,
 	context: ServerContext,
-	{ processBatch, wakeChannel, intervalMs = context.limits.sweepIntervalMs }: SweepJobOptions,
+	{ processBatch, wakeChannel, intervalMs = context.limits.sweepIntervalMs, cooldownMs }: SweepJobOptions,
 ): () => void {
 	let timer: NodeJS.Timeout | undefined;
 	let runningSweep: Promise<void> | undefined;
@@ -28,7 +31,11 @@ export function registerSweepJob(
 		while (isBatchRequested && timer) {
 			isBatchRequested = false;
 			try {
-				if (await processBatch()) isBatchRequested = true;
+				if (await processBatch()) {
+					isBatchRequested = true;
+				} else if (cooldownMs) {
+					await delay(cooldownMs);
+				}
 			} catch (error) {
 				await recordError(context, "server", error);
 			}

@@ -1,18 +1,22 @@
 import { ApiError } from "@crewlark/domain/api/api-error";
-import { SECOND_MS } from "@crewlark/domain/time/duration";
+import { HOUR_MS, SECOND_MS } from "@crewlark/domain/time/duration";
 import type { FastifyBaseLogger } from "fastify";
 import { CamelCasePlugin, Kysely, PostgresDialect, type RawBuilder, sql } from "kysely";
 import pg from "pg";
-import { prepareQuery, withPreparedStatements } from "./prepared-statements";
+import { withPreparedStatements } from "./prepared-statements";
 import type { Tables } from "./tables";
 
 export const APP_ROLE = "crewlark_app";
 export const SYSTEM_ROLE = "crewlark_system";
 export const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
+/** The default random_page_cost describes a spinning disk, and turns lookups of a few rows into bitmap scans. */
+export const CONNECTION_SETTINGS = { jit: "off", random_page_cost: "1.1" };
 
 const APP_POOL_SIZE = 16;
 const SYSTEM_POOL_SIZE = 8;
 const STATEMENT_TIMEOUT_MS = 30 * SECOND_MS;
+/** A new connection has no cached plans, and planning a list costs several times more than running it. */
+const IDLE_TIMEOUT_MS = HOUR_MS;
 
 type ConnectionLogger = Pick<FastifyBaseLogger, "warn">;
 
@@ -45,10 +49,17 @@ export function createUnauthorizedError(): ApiError {
 	return new ApiError("unauthorized", "Your session has ended. Sign in again.");
 }
 
+/** CASE evaluates set_caller before the subquery. Without a caller, every policy returns no rows. */
+export function buildUserReadQuery(userId: string, query: RawBuilder<unknown>): RawBuilder<{ json: string | null }> {
+	return sql`select case when app.set_caller(${userId}) then (${query})::text end as json`;
+}
+
 export function createDatabase(databaseUrl: string, logger: ConnectionLogger): Database {
 	const appPool = createPool(databaseUrl, APP_ROLE, APP_POOL_SIZE, logger);
 	const systemPool = createPool(databaseUrl, SYSTEM_ROLE, SYSTEM_POOL_SIZE, logger);
 	const app = createKysely(appPool);
+	// CamelCasePlugin copies every node of a query, and a read is raw SQL with nothing to rename.
+	const appWithoutPlugins = app.withoutPlugins();
 
 	return {
 		system: createKysely(systemPool),
@@ -63,10 +74,7 @@ export function createDatabase(databaseUrl: string, logger: ConnectionLogger): D
 			}),
 
 		async readJsonAsUser(userId, query) {
-			// CASE evaluates set_caller before the subquery. Without a caller, every policy returns no rows.
-			const { rows } = await prepareQuery(
-				sql<{ json: string | null }>`select case when app.set_caller(${userId}) then (${query})::text end as json`,
-			).execute(app);
+			const { rows } = await buildUserReadQuery(userId, query).execute(appWithoutPlugins);
 			const json = rows[0]?.json;
 			return json ? new JsonText(json) : null;
 		},
@@ -96,6 +104,7 @@ function createPool(databaseUrl: string, role: string, size: number, logger: Con
 		max: size,
 		types,
 		keepAlive: true,
+		idleTimeoutMillis: IDLE_TIMEOUT_MS,
 		connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
 		statement_timeout: STATEMENT_TIMEOUT_MS,
 		idle_in_transaction_session_timeout: STATEMENT_TIMEOUT_MS,
@@ -104,7 +113,8 @@ function createPool(databaseUrl: string, role: string, size: number, logger: Con
 		onConnect: async (client) => {
 			// The pool has no error listener on a checked-out client, and an unhandled error event ends the process.
 			client.on("error", logConnectionError);
-			await client.query(`set role ${role}; set jit = off`);
+			const settings = Object.entries({ role, ...CONNECTION_SETTINGS });
+			await client.query(settings.map(([name, value]) => `set ${name} = ${value};`).join(""));
 		},
 	});
 	pool.on("error", logConnectionError);

@@ -5,11 +5,16 @@ import type { z } from "zod";
 
 /**
  * Builds the JSON of one keyset-paginated page. `orderedRows` is a SELECT with an ORDER BY and no LIMIT,
- * with the columns `item` (JSON) and `sort_key` (a JSON array of the ORDER BY values).
+ * with the columns `item` (JSON) and `sort_key` (a JSON array of the ORDER BY values). `extraFields` are further
+ * arguments of the page's `json_build_object`.
  */
-export function buildPageQuery<Item>(orderedRows: RawBuilder<unknown>, limit: number): RawBuilder<Page<Item>> {
+export function buildPageQuery<Item>(
+	orderedRows: RawBuilder<unknown>,
+	limit: number,
+	extraFields?: RawBuilder<unknown>,
+): RawBuilder<Page<Item>> {
 	return sql`
-		select json_build_object(
+		select json_build_object(${extraFields ? sql`${extraFields},` : sql``}
 			'items', coalesce(json_agg(item) filter (where row_index <= ${limit}), '[]'),
 			'nextCursor', case when count(*) > ${limit}
 				then encode(convert_to(max(sort_key::text) filter (where row_index = ${limit}), 'UTF8'), 'hex') end)

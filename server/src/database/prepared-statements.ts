@@ -1,32 +1,30 @@
-import { type PostgresPool, type PostgresPoolClient, type RawBuilder, sql } from "kysely";
+import type { PostgresPool, PostgresPoolClient } from "kysely";
 import type pg from "pg";
 
-const PREPARE_MARKER = "/* prepared */";
-const statementNames = new Map<string, string>();
+/** Each prepared statement stays allocated on every connection that has run it. */
+export const MAX_STATEMENT_COUNT = 1000;
+/** Above this, a statement is a multi-row insert, whose text differs for each row count. */
+export const MAX_PARAMETER_COUNT = 64;
 
-/**
- * Marks `query` to run as a named prepared statement, which Kysely does not support by itself.
- * Each distinct SQL text stays allocated on every connection, so `query` must not embed values.
- */
-export function prepareQuery<Row>(query: RawBuilder<Row>): RawBuilder<Row> {
-	return sql`${sql.raw(PREPARE_MARKER)} ${query}`;
-}
-
-/** Adapts `pool` for Kysely so that queries marked by `prepareQuery` get a statement name. */
+/** Adapts `pool` for Kysely so that queries run as named prepared statements, which Kysely does not do by itself. */
 export function withPreparedStatements(pool: pg.Pool): PostgresPool {
+	const statementNames = new Map<string, string>();
+
+	function getStatementName(text: string, parameterCount: number): string | undefined {
+		if (parameterCount > MAX_PARAMETER_COUNT) return undefined;
+		if (!statementNames.has(text) && statementNames.size < MAX_STATEMENT_COUNT) {
+			statementNames.set(text, `statement_${statementNames.size}`);
+		}
+		return statementNames.get(text);
+	}
+
 	return {
 		end: () => pool.end(),
 		async connect() {
 			const client = await pool.connect();
-			const query = (text: string, values: unknown[]) => client.query({ name: getStatementName(text), text, values });
+			const query = (text: string, values: unknown[]) =>
+				client.query({ name: getStatementName(text, values.length), text, values });
 			return { query, release: () => client.release() } as unknown as PostgresPoolClient;
 		},
 	};
-}
-
-function getStatementName(text: string): string | undefined {
-	if (!text.startsWith(PREPARE_MARKER)) return undefined;
-	const name = statementNames.get(text) ?? `statement_${statementNames.size}`;
-	statementNames.set(text, name);
-	return name;
 }

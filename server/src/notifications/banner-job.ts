@@ -50,7 +50,7 @@ async function announceDueNotices(context: ServerContext, transaction: Queryable
 
 	const groupsWithNewNotice = batch.groups.filter(({ jobs }) => jobs.some(({ state }) => state === "pending"));
 	await publishNoticeUpdates(transaction, groupsWithNewNotice.map(toNoticeOwner));
-	return true;
+	return batch.isFull;
 }
 
 /** A new notice is always announced. A held one is announced again only with its banner. */

@@ -46,11 +46,11 @@ class DeliveryWorker {
 
 	/** Starts the sends of one batch without awaiting them. Resolves to true when more jobs may be due. */
 	async startBatch(): Promise<boolean> {
-		const { sends, unsent } = await this.context.database.system
+		const { sends, unsent, isFull } = await this.context.database.system
 			.transaction()
 			.execute((transaction) => this.leaseDueJobs(transaction));
 		for (const send of sends) this.inFlight.set(send, this.runSend(send));
-		return sends.length + unsent.length > 0;
+		return isFull && sends.length + unsent.length > 0;
 	}
 
 	async waitUntilIdle(): Promise<void> {

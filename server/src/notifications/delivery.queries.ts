@@ -5,7 +5,6 @@ import type { NotificationPrefs } from "@crewlark/domain/notifications/notificat
 import type { Role } from "@crewlark/domain/users/user.schema";
 import { sql } from "kysely";
 import type { Queryable } from "../database/database";
-import { prepareQuery } from "../database/prepared-statements";
 import { buildPushDevicesQuery } from "./device-token.queries";
 import { buildPrefsQuery } from "./notification-prefs";
 
@@ -73,7 +72,7 @@ export async function lockDueGroups(
 
 	const isQueued = sql`channel = ${channel} and state in ('pending', 'held')`;
 	const isLeased = sql`(leased_until is not null and (leased_until > ${now} or notice_id = any (${inFlightNoticeIds})))`;
-	const { rows } = await prepareQuery(sql<JobGroup>`
+	const { rows } = await sql<JobGroup>`
 		select due.user_id, queue.user_role, queue.jobs,
 			(select email from users where id = due.user_id) as email,
 			(select active and role = queue.user_role from users where id = due.user_id) as is_eligible,
@@ -107,7 +106,7 @@ export async function lockDueGroups(
 			where ${isQueued} and job.user_id = due.user_id and job.subject_id = due.subject_id and not ${isLeased}
 			group by notice.user_role
 		) as queue
-		order by queue.urgent desc, queue.first_seq`).execute(transaction);
+		order by queue.urgent desc, queue.first_seq`.execute(transaction);
 	return rows;
 }
 

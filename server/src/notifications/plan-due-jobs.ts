@@ -28,6 +28,8 @@ export interface BatchPlan {
 	groups: JobGroup[];
 	sends: PlannedSend[];
 	unsent: UnsentJob[];
+	/** Whether a limit of the filter may have left due jobs out. */
+	isFull: boolean;
 }
 
 /** Locks one batch of due jobs and decides each of them from the current preferences and trip state. */
@@ -36,7 +38,9 @@ export async function planDueJobs(
 	transaction: Queryable,
 	filter: DueGroupFilter,
 ): Promise<BatchPlan> {
-	const batch: BatchPlan = { groups: await lockDueGroups(transaction, filter), sends: [], unsent: [] };
+	const groups = await lockDueGroups(transaction, filter);
+	const isFull = groups.flatMap(({ jobs }) => jobs).length >= Math.min(filter.urgentLimit, filter.regularLimit);
+	const batch: BatchPlan = { groups, sends: [], unsent: [], isFull };
 	for (const group of batch.groups) {
 		const recipient = {
 			prefs: group.prefs ?? createDefaultPrefs(group.userId),

@@ -9,7 +9,7 @@ import { findNoticeRecord } from "./notice.queries";
 
 const MAX_TESTS_PER_MINUTE = 10;
 const OUTCOME_TIMEOUT_MS = 8 * SECOND_MS;
-const POLL_INTERVAL_MS = 50;
+const POLL_INTERVAL_MS = 15;
 
 type TestOutcome = TestPushResult["outcome"];
 

@@ -23,7 +23,7 @@ export function buildAttentionJson(now: Date): RawBuilder<unknown> {
 
 export function buildNeedsAttention(now: Date): RawBuilder<unknown> {
 	return sql`case when ${buildIsWatched(now)}
-		then exists (${buildSeatReasons(now)} union all ${buildAssignmentReasons(now)}) end`;
+		then exists (${buildSeatReasons(now)}) or exists (${buildAssignmentReasons(now)}) end`;
 }
 
 export function buildAttentionCountQuery(now: Date): RawBuilder<{ count: number }> {

@@ -25,7 +25,5 @@ export function buildMyTripsQuery(
 
 	return sql`
 		with own_trips as (${period === "past" ? pastTrips : currentTrips})
-		select json_build_object(
-			'items', page -> 'items', 'nextCursor', page -> 'nextCursor', 'totalCount', (select count(*) from own_trips))
-		from (${buildTripPageQuery(pageIds, getTripJson("contractor"), limit)}) as result (page)`;
+		${buildTripPageQuery(pageIds, getTripJson("contractor"), limit, sql`'totalCount', (select count(*) from own_trips)`)}`;
 }

@@ -43,6 +43,7 @@ export function buildTripPageQuery<Item>(
 	pageIds: RawBuilder<unknown>,
 	itemJson: RawBuilder<unknown>,
 	limit: number,
+	extraFields?: RawBuilder<unknown>,
 ): RawBuilder<Page<Item>> {
 	return buildPageQuery(
 		sql`
@@ -51,5 +52,6 @@ export function buildTripPageQuery<Item>(
 			join trips as trip on trip.id = entry.trip_id
 			order by entry.position`,
 		limit,
+		extraFields,
 	);
 }

@@ -37,15 +37,18 @@ export async function updateTrip(command: TripCommand, input: RouteRequest<"upda
 		notes: after.notes,
 		status: isPublishing ? "published" : trip.status,
 	});
-	await replaceLegs(transaction, trip.id, legs);
-	await replaceRequirements(transaction, trip.id, after.requirements);
+	const hasLegChange = !isDeepStrictEqual(before.legs, after.legs);
+	if (hasLegChange) await replaceLegs(transaction, trip.id, legs);
+	if (!isDeepStrictEqual(before.requirements, after.requirements)) {
+		await replaceRequirements(transaction, trip.id, after.requirements);
+	}
 	await writeAuditEntries(transaction, [
 		...(isEdited ? [{ ...createTripAuditEntry(command, "trip.updated"), tripVersion: trip.version + 1 }] : []),
 		...(isPublishing ? [createTripAuditEntry(command, "trip.published")] : []),
 	]);
 	if (isDraft) return;
 
-	await resolveNewOverlaps(command, input.overrideOverlap);
+	if (hasLegChange) await resolveNewOverlaps(command, input.overrideOverlap);
 	await withdrawAssignments(command, listDroppedOffers(trip.assignments, after.requirements));
 	await recordRevision(command, before, after);
 	await createTripNotices(transaction, { kind: "change", tripId: trip.id, before, after, now });
