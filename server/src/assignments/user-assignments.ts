@@ -1,5 +1,5 @@
 import { isOpenAssignment } from "@crewlark/domain/assignments/assignment-state";
-import { isClosedStatus, isFutureTrip } from "@crewlark/domain/trips/trip-status";
+import { isWithdrawnOnAccountClosure } from "@crewlark/domain/users/account-rules";
 import { sql } from "kysely";
 import type { Queryable } from "../database/database";
 import { publishEvents } from "../realtime/publish-events";
@@ -35,8 +35,7 @@ export async function withdrawUserAssignments(
 		await applyTripCommand({ transaction, actor: { id: actorId, role: "admin" }, now }, tripId, async (command) => {
 			const { trip } = command;
 			const assignment = trip.assignments.filter(isOpenAssignment).find((open) => open.userId === userId);
-			if (!assignment || isClosedStatus(trip.status)) return;
-			if (assignment.state === "offered" || (includeAccepted && isFutureTrip(trip, now))) {
+			if (assignment && isWithdrawnOnAccountClosure(trip, assignment, { includeAccepted, now })) {
 				await withdrawAssignments(command, [assignment]);
 			}
 		});

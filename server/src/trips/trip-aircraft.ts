@@ -1,17 +1,12 @@
-import { type Aircraft, aircraftTypeSchema, toMatchKey } from "@crewlark/domain/aircraft/aircraft.schema";
-import { createValidationError } from "@crewlark/domain/api/api-error";
+import { checkAircraftChoice, newAircraftSchema } from "@crewlark/domain/aircraft/aircraft-rules";
+import { type Aircraft, toMatchKey } from "@crewlark/domain/aircraft/aircraft.schema";
+import { assertAllowed } from "@crewlark/domain/trips/rule-violation";
 import type { TripInput } from "@crewlark/domain/trips/trip-input.schema";
-import { z } from "zod";
 import { writeAuditEntries } from "../audit/write-audit-entries";
 import { publishEvents } from "../realtime/publish-events";
 import type { TripCommand } from "./trip-command";
 
-const newAircraftSchema = z.object({ aircraft: z.object({ type: aircraftTypeSchema }) });
-
-/**
- * Finds the aircraft that has the registration of `input`, or creates it. A retired aircraft is accepted only
- * when it is `currentAircraftId`, so that its existing trips stay editable.
- */
+/** Finds the aircraft that has the registration of `input`, or creates it. */
 export async function resolveAircraft(
 	command: Omit<TripCommand, "trip">,
 	input: TripInput["aircraft"],
@@ -26,11 +21,7 @@ export async function resolveAircraft(
 		await insertAircraft(command, input);
 		return query.executeTakeFirstOrThrow();
 	}
-	if (!aircraft.active && aircraft.id !== currentAircraftId) {
-		throw createValidationError({
-			"aircraft.registration": `${aircraft.registration} is retired. Restore it under Settings, Aircraft.`,
-		});
-	}
+	assertAllowed(checkAircraftChoice(aircraft, currentAircraftId));
 	return aircraft;
 }
 

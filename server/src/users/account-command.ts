@@ -1,4 +1,4 @@
-import { ApiError, createForbiddenError } from "@crewlark/domain/api/api-error";
+import { createForbiddenError } from "@crewlark/domain/api/api-error";
 import type { User } from "@crewlark/domain/users/user.schema";
 import { sql } from "kysely";
 import { lockUserTrips } from "../assignments/user-assignments";
@@ -44,10 +44,6 @@ export function runAccountCommand(
 		await applyCommand({ transaction, actorId: caller.id, user: target.user, now: clock.now() });
 		return (await selectUser(transaction, params.id).executeTakeFirstOrThrow()).user;
 	});
-}
-
-export function assertNotDeleted(user: User): void {
-	if (user.deletedAt) throw new ApiError("invalid_transition", "This account has been deleted.");
 }
 
 export async function endUserSessions(transaction: Queryable, userId: string): Promise<void> {

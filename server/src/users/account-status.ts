@@ -1,9 +1,10 @@
-import { ApiError } from "@crewlark/domain/api/api-error";
+import { assertAllowed } from "@crewlark/domain/trips/rule-violation";
+import { checkDeactivation, checkDeletionCompletion, checkNotDeleted } from "@crewlark/domain/users/account-rules";
 import { DELETED_USER_NAME } from "@crewlark/domain/users/user.schema";
 import { sql } from "kysely";
 import { publishUserTripEvents, withdrawUserAssignments } from "../assignments/user-assignments";
 import { eraseNotificationData } from "../notifications/erase-notification-data";
-import { type AccountCommand, assertNotDeleted, endUserSessions } from "./account-command";
+import { type AccountCommand, endUserSessions } from "./account-command";
 import { recordProfileChange, recordUserChange } from "./record-user-change";
 
 export async function deactivateUser(
@@ -11,16 +12,14 @@ export async function deactivateUser(
 	{ withdrawAccepted }: { withdrawAccepted: boolean },
 ): Promise<void> {
 	const { actorId, user } = command;
-	if (user.id === actorId) {
-		throw new ApiError("invalid_transition", "You can’t deactivate your own account. Ask another admin.");
-	}
+	assertAllowed(checkDeactivation(user, actorId));
 	await closeAccount(command, withdrawAccepted);
 	if (user.active) await recordStatusChange(command, "user.deactivated");
 }
 
 export async function reactivateUser(command: AccountCommand): Promise<void> {
 	const { transaction, user } = command;
-	assertNotDeleted(user);
+	assertAllowed(checkNotDeleted(user));
 	if (user.active) return;
 	await transaction.updateTable("users").set({ active: true }).where("id", "=", user.id).execute();
 	await recordStatusChange(command, "user.reactivated");
@@ -29,12 +28,7 @@ export async function reactivateUser(command: AccountCommand): Promise<void> {
 export async function completeDeletion(command: AccountCommand): Promise<void> {
 	const { transaction, actorId, user, now } = command;
 	if (user.deletedAt) return;
-	if (!user.deletionRequestedAt) {
-		throw new ApiError("invalid_transition", "This person has no open request to delete their account.");
-	}
-	if (user.id === actorId) {
-		throw new ApiError("invalid_transition", "You can’t delete your own account. Ask another admin.");
-	}
+	assertAllowed(checkDeletionCompletion(user, actorId));
 	await closeAccount(command, true);
 	await sql`select app.erase_user(${user.id}, ${DELETED_USER_NAME}, ${now})`.execute(transaction);
 	await eraseNotificationData(transaction, user.id);

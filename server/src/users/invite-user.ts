@@ -1,8 +1,9 @@
-import { ApiError } from "@crewlark/domain/api/api-error";
+import { assertAllowed } from "@crewlark/domain/trips/rule-violation";
+import { checkInvitationResend } from "@crewlark/domain/users/account-rules";
 import type { User } from "@crewlark/domain/users/user.schema";
 import type { ServerContext } from "../core/server-context";
 import type { RouteRequest } from "../http/router";
-import { type AccountCommand, assertNotDeleted } from "./account-command";
+import type { AccountCommand } from "./account-command";
 import { enqueueInvitation } from "./invitation-mail";
 import { recordUserChange } from "./record-user-change";
 import { rethrowDuplicateEmail } from "./user-errors";
@@ -27,9 +28,7 @@ export function inviteUser(
 }
 
 export async function resendInvitation({ transaction, actorId, user, now }: AccountCommand): Promise<void> {
-	assertNotDeleted(user);
-	if (!user.active)
-		throw new ApiError("invalid_transition", "Reactivate this account before you invite the person again.");
+	assertAllowed(checkInvitationResend(user));
 	await enqueueInvitation(transaction, user.id, now);
 	await recordUserChange(transaction, { action: "user.invitation_resent", actorId, userId: user.id, at: now });
 }
