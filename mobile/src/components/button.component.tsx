@@ -36,11 +36,11 @@ export function Button({
 	style,
 	...props
 }: ButtonProps) {
-	const colors = useColors();
 	const labelColor = disabled ? "textMuted" : LABEL_COLORS[appearance];
 	return (
 		<KitButton
-			role="button"
+			// On phones the underlying TouchableOpacity ignores `role`.
+			accessibilityRole="button"
 			aria-label={props["aria-label"] ?? label}
 			aria-busy={loading}
 			appearance={appearance}
@@ -50,20 +50,34 @@ export function Button({
 			onPress={loading ? undefined : () => onPress()}
 			style={style}
 		>
-			<>
-				{loading && <ActivityIndicator aria-hidden size="small" color={colors[labelColor]} />}
-				{icon && !loading && <Icon name={icon} size={18} color={labelColor} />}
-				<Text
-					variant={size === "small" ? "secondary" : "body"}
-					weight="bold"
-					color={labelColor}
-					align="center"
-					style={styles.label}
-				>
-					{label}
-				</Text>
-			</>
+			<ButtonContent label={label} size={size} icon={icon} loading={loading} color={labelColor} />
 		</KitButton>
+	);
+}
+
+/** The kit passes `style` to its child, which is an error for a fragment. */
+function ButtonContent({
+	label,
+	size,
+	icon,
+	loading,
+	color,
+}: Pick<ButtonProps, "label" | "size" | "icon" | "loading"> & { color: ColorName }) {
+	const colors = useColors();
+	return (
+		<>
+			{loading && <ActivityIndicator aria-hidden size="small" color={colors[color]} />}
+			{icon && !loading && <Icon name={icon} size={18} color={color} />}
+			<Text
+				variant={size === "small" ? "secondary" : "body"}
+				weight="bold"
+				color={color}
+				align="center"
+				style={styles.label}
+			>
+				{label}
+			</Text>
+		</>
 	);
 }
 

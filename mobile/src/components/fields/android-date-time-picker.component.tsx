@@ -26,8 +26,10 @@ export function AndroidDateTimePicker({ mode, value, onConfirm, onCancel }: Date
 			timeZoneName: PICKER_TIME_ZONE,
 			onValueChange: (_event, date) => handlePick(date),
 			onDismiss: () => handleDismiss(),
+			// Opening and dismissing both fail while the app has no Activity.
+			onError: () => handleDismiss(),
 		});
-		return () => void DateTimePickerAndroid.dismiss(dialog.mode);
+		return () => void DateTimePickerAndroid.dismiss(dialog.mode).catch(() => undefined);
 	}, [dialog]);
 
 	return null;

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { useBackHandler } from "../../components/back-handler.hooks";
 import { SignInLayout } from "../../layouts/sign-in/sign-in";
 import { CodeForm } from "../../layouts/sign-in/sign-in/extra/code-form.component";
 import { EmailForm } from "../../layouts/sign-in/sign-in/extra/email-form.component";
@@ -10,6 +11,8 @@ export function SignInScene({ wasSessionRejected }: { wasSessionRejected: boolea
 		email: "",
 		step: "email",
 	});
+	const showEmailStep = () => setProgress({ email, step: "email" });
+	useBackHandler(step === "code", showEmailStep);
 
 	async function requestCode(address: string): Promise<void> {
 		await sessionManager.publicApi.requestCode({ body: { email: address } });
@@ -25,7 +28,7 @@ export function SignInScene({ wasSessionRejected }: { wasSessionRejected: boolea
 					email={email}
 					onSubmit={(code) => sessionManager.signIn(email, code)}
 					onResend={() => requestCode(email)}
-					onChangeEmail={() => setProgress({ email, step: "email" })}
+					onChangeEmail={showEmailStep}
 				/>
 			)}
 		</SignInLayout>
