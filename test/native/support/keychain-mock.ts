@@ -1,0 +1,20 @@
+// react-native-keychain publishes no Jest mock.
+
+export const passwordsByService = new Map<string, string>();
+
+export const ACCESSIBLE = { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: "AccessibleAfterFirstUnlockThisDeviceOnly" };
+export const STORAGE_TYPE = { AES_GCM_NO_AUTH: "KeystoreAESGCM_NoAuth" };
+
+export const setGenericPassword = jest.fn(async (_username, password, { service }) => {
+	passwordsByService.set(service, password);
+	return { service };
+});
+
+export async function getGenericPassword({ service }) {
+	return passwordsByService.has(service) && { service, password: passwordsByService.get(service) };
+}
+
+export async function resetGenericPassword({ service }) {
+	passwordsByService.delete(service);
+	return true;
+}
