@@ -1,6 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 import { DEFAULT_ACTION_IDENTIFIER, getLastNotificationResponse, getPermissionsAsync } from "expo-notifications";
-import { Platform } from "react-native";
+import { AccessibilityInfo, Platform } from "react-native";
 import { delayTrip, readTrip } from "../support/trip-fixtures";
 import {
 	dismissSheet,
@@ -106,6 +106,13 @@ test("a message with an emoji is sent", async () => {
 	expect((await firm.admin.api.listThreads({ query: {} })).items[0].lastMessage.body).toBe("Landed 🛬");
 });
 
+test("a bottom sheet unmounts after its closing animation", async () => {
+	await launchAndSignIn(firm.server, firm.pilot);
+	await pressControl("Decline");
+	await pressControl("Close");
+	expect(findOpenSheet()).toBeUndefined();
+});
+
 test("dismissing a nested sheet keeps the sheet below it", async () => {
 	await delayTrip(firm.admin, firm.offeredTrip, 25);
 	await launchAndSignIn(firm.server, firm.admin);
@@ -154,6 +161,14 @@ describe("date-time picker", () => {
 		expect((await firm.pilot.api.getNotificationPrefs()).quietStart).toBe("23:15");
 	});
 });
+
+if (Platform.OS === "ios") {
+	test("VoiceOver announces a field's error", async () => {
+		await launchApp(firm.server);
+		await pressControl("Send code");
+		expect(AccessibilityInfo.announceForAccessibilityWithOptions.mock.lastCall[0]).toMatch(/^Enter an e-mail address/);
+	});
+}
 
 if (Platform.OS === "android") {
 	test("the back button asks before discarding an edited trip", async () => {

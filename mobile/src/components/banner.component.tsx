@@ -4,6 +4,7 @@ import { Icon, type IconName } from "./icon.component";
 import { Text } from "./text.component";
 import { useColors } from "./theme.hooks";
 import { Touchable } from "./touchable.component";
+import { useVoiceOverAnnouncement } from "./voice-over.hooks";
 
 const TONES = {
 	info: { background: "primarySoft", color: "primary", icon: "information-circle" },
@@ -23,6 +24,7 @@ interface BannerProps {
 }
 
 export function Banner({ message, tone = "info", icon, flush, action }: BannerProps) {
+	useVoiceOverAnnouncement(tone === "error" ? message : null);
 	const { background, color, icon: defaultIcon } = TONES[tone];
 	const style = [styles.banner, !flush && styles.rounded, { backgroundColor: useColors()[background] }];
 	const content = (

@@ -5,6 +5,7 @@ import { RADIUS, SPACING, TYPOGRAPHY } from "../../model/metrics.model";
 import { Icon } from "../icon.component";
 import { MAX_FONT_SCALE, Text } from "../text.component";
 import { createThemedStyles, useColors } from "../theme.hooks";
+import { useVoiceOverAnnouncement } from "../voice-over.hooks";
 
 export const FIELD_MIN_HEIGHT = 52;
 export const FIELD_PADDING = 13;
@@ -64,6 +65,7 @@ export function FieldFrame({
 
 export function FieldError({ message }: { message: string }) {
 	const styles = useStyles();
+	useVoiceOverAnnouncement(message);
 	return (
 		<View role="alert" aria-live="polite" style={styles.error}>
 			<Icon name="alert-circle" size={16} color="errorText" />

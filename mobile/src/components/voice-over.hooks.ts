@@ -1,0 +1,10 @@
+import { useEffect } from "react";
+import { AccessibilityInfo, Platform } from "react-native";
+
+/** Announces each new `message` on iOS, which ignores `aria-live` and the alert role. */
+export function useVoiceOverAnnouncement(message: string | null): void {
+	useEffect(() => {
+		if (message && Platform.OS === "ios")
+			AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+	}, [message]);
+}
