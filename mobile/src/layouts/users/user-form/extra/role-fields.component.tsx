@@ -6,12 +6,14 @@ import {
 	ROLE_LABELS,
 } from "@crewlark/domain/users/user.schema";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Chip } from "../../../../components/chip.component";
 import { FieldError } from "../../../../components/fields/field-frame.component";
 import { SegmentedControl } from "../../../../components/segmented-control.component";
 import { Text } from "../../../../components/text.component";
 import { SPACING } from "../../../../model/metrics.model";
+
+const MIN_CHIP_WIDTH = 135;
 
 const ROLE_OPTIONS = (["contractor", "admin", "developer"] as const).map((value) => ({
 	value,
@@ -44,11 +46,12 @@ export function RoleField({ value, error, onChange }: ChoiceFieldProps<Role>) {
 }
 
 export function CrewTypeField({ value, error, onChange }: ChoiceFieldProps<CrewType | null | undefined>) {
+	const { fontScale } = useWindowDimensions();
 	return (
 		<ChoiceFrame label="Crew type" error={error}>
 			<View role="radiogroup" aria-label="Crew type" style={styles.chips}>
 				{CREW_TYPES.map((crewType) => (
-					<View key={crewType} style={styles.cell}>
+					<View key={crewType} style={[styles.cell, { flexBasis: MIN_CHIP_WIDTH * fontScale }]}>
 						<Chip label={CREW_TYPE_LABELS[crewType]} selected={crewType === value} onPress={() => onChange(crewType)} />
 					</View>
 				))}
@@ -72,5 +75,6 @@ function ChoiceFrame({ label, error, children }: { label: string; error?: string
 const styles = StyleSheet.create({
 	frame: { gap: SPACING.sm },
 	chips: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
-	cell: { flexGrow: 1, minWidth: "48%" },
+	// At most two columns.
+	cell: { flexGrow: 1, minWidth: "40%" },
 });
