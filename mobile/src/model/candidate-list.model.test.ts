@@ -8,7 +8,7 @@ const TRIP = buildTrip("2027-05-10");
 test.each([
 	[null, "No other trips"],
 	[buildTrip("2027-05-01", "2027-05-04"), "Last trip ended Tue 4 May"],
-	[buildTrip("2027-05-08", "2027-05-10"), "Back from CL-7 on Mon 10 May"],
+	[buildTrip("2027-05-08", "2027-05-10"), "Back from CL-7, Mon 10 May"],
 	[buildTrip("2027-05-10"), "Also on CL-7 that day"],
 	[buildTrip("2027-05-10", "2027-05-11"), "Next trip Mon 10 May"],
 	[buildTrip("2028-01-03"), "Next trip Mon 3 Jan 2028"],

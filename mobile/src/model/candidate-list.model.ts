@@ -54,6 +54,6 @@ export function describeAvailability(
 	const isAfter = nearestTrip.startDate >= trip.endDate;
 	if (isBefore && isAfter) return `Also on ${nearestTrip.code} that day`;
 	return isBefore
-		? `Back from ${nearestTrip.code} on ${formatDates(nearestTrip.endDate)}`
+		? `Back from ${nearestTrip.code}, ${formatDates(nearestTrip.endDate)}`
 		: `Next trip ${formatDates(nearestTrip.startDate)}`;
 }

@@ -1,10 +1,20 @@
-import { getTripCard, getVisibleText, pressButton } from "../support/actions";
+import { getTripCard, getVisibleText, pressButton, signInWithCode } from "../support/actions";
 import { defineScreen } from "../support/define-screen";
 import { test } from "../support/fixtures";
 
 defineScreen("trips-empty", async ({ server, openApp }) => {
 	const { page } = await openApp(await server.createUser("admin"));
 	await getVisibleText(page, /^No trips yet/).waitFor();
+	return page;
+});
+
+defineScreen("trips-loading", async ({ server, openApp }) => {
+	const admin = await server.createUser("admin");
+	const { page } = await openApp(null);
+	// Leaves the list request unanswered.
+	await page.route(/\/trips\?/, () => undefined);
+	await signInWithCode(page, server.mailbox, admin.email);
+	await page.getByRole("progressbar", { name: "Loading" }).waitFor();
 	return page;
 });
 

@@ -41,7 +41,7 @@ const useStyles = createThemedStyles((colors) => ({
 		alignItems: "center",
 		justifyContent: "center",
 		gap: SPACING.sm,
-		paddingHorizontal: SPACING.xxl,
+		paddingHorizontal: SPACING.xl,
 		paddingVertical: 2 * SPACING.xxl,
 	},
 	short: { paddingVertical: SPACING.lg },

@@ -62,7 +62,7 @@ export function TripsScene() {
 			}
 			detail={selection && <TripDetailPane key={selectionKey} {...selection} onClose={closeDetail} />}
 			placeholder={
-				<EmptyState icon="map-outline" title="No trip selected" description="Select one to see its legs and crew." />
+				<EmptyState icon="map-outline" title="No trip selected" description="A trip’s legs and crew show here." />
 			}
 			onCloseDetail={closeDetail}
 		/>
