@@ -156,11 +156,12 @@ test("a push for the device's previous user shows and opens nothing", async ({ s
 	expect(await getBanner(page).count()).toBe(0);
 });
 
-test("a push that arrives while the socket is down shows a banner", async ({ server }) => {
+test("a push that arrives while the socket is down shows a banner, which hides by itself", async ({ server }) => {
 	await app.setOffline(true);
 	const payload = await pushCancellation(server);
 	await emitPushEvent(page, "received", payload);
 	await expect(getBanner(page, payload.title)).toBeVisible();
+	await expect(getBanner(page)).toBeHidden();
 });
 
 test("an offer tapped while the app is in the background opens its trip", async ({ server }) => {

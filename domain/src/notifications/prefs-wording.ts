@@ -15,20 +15,20 @@ export interface EventToggle {
 export const EVENT_TOGGLES_BY_ROLE: Record<Role, EventToggle[]> = {
 	contractor: [
 		{ event: "newAssignment", label: "New assignments", description: "You are offered a seat on a trip" },
-		{ event: "tripChanged", label: "Trip changes", description: "Legs, times, aircraft or a cancellation" },
+		{ event: "tripChanged", label: "Trip changes", description: "Legs, times or a cancellation" },
 		{ event: "newMessage", label: "New messages", description: "The admin team writes to you" },
 	],
 	admin: [
-		{ event: "assignmentResponse", label: "Crew responses", description: "Someone accepts or declines a seat" },
-		{ event: "tripChanged", label: "Trip changes", description: "Another admin changes or cancels a trip" },
-		{ event: "newMessage", label: "New messages", description: "A contractor writes to the admin team" },
+		{ event: "assignmentResponse", label: "Crew responses", description: "Someone accepts or declines" },
+		{ event: "tripChanged", label: "Trip changes", description: "Another admin edits or cancels" },
+		{ event: "newMessage", label: "New messages", description: "A contractor writes to you" },
 	],
 	developer: [],
 };
 
 /** Shown for confirmation before `tripChanged` is switched off. */
 export const TRIP_CHANGED_OFF_WARNING =
-	"You won’t get a push or an e-mail when a trip is changed or cancelled. Changes will still show in the app.";
+	"You won’t get a push or an e-mail when a trip is changed or cancelled. You’ll find out only when you open Crewlark.";
 
 /** "Quiet until 07:00 Dubai time. Cancellations still come through." */
 export function formatQuietStatus(prefs: NotificationPrefs, now: Date): string {

@@ -1,6 +1,6 @@
 import { AccessibilityInfo, View } from "react-native";
 import FlashMessage, { hideMessage, type MessageComponentProps, showMessage } from "react-native-flash-message";
-import { Directions, Gesture, GestureDetector } from "react-native-gesture-handler";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { FadeInUp } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MAX_SHEET_WIDTH, RADIUS, SPACING } from "../model/metrics.model";
@@ -18,6 +18,7 @@ const TONES = {
 } as const;
 type ToastTone = keyof typeof TONES;
 
+const DISMISS_SWIPE_DISTANCE = 12;
 const ENTERING_ANIMATION = FadeInUp.duration(180);
 
 interface ToastOptions {
@@ -48,8 +49,8 @@ function Toast({ message }: MessageComponentProps) {
 	const colors = useColors();
 	const { top } = useSafeAreaInsets();
 	const { color, icon } = TONES[message.type as ToastTone];
-	const swipeUp = Gesture.Fling()
-		.direction(Directions.UP)
+	const swipeUp = Gesture.Pan()
+		.activeOffsetY(-DISMISS_SWIPE_DISTANCE)
 		.runOnJS(true)
 		.onStart(() => hideMessage());
 
@@ -87,7 +88,7 @@ function Toast({ message }: MessageComponentProps) {
 const useStyles = createThemedStyles((colors) => ({
 	toast: {
 		alignSelf: "center",
-		width: "96%",
+		width: "97.5%",
 		maxWidth: MAX_SHEET_WIDTH,
 		flexDirection: "row",
 		alignItems: "center",

@@ -5,6 +5,7 @@ import { defineScreen } from "../support/define-screen";
 import { VIEWPORTS } from "../support/environment";
 import { test } from "../support/fixtures";
 import {
+	disableBannerTimeout,
 	getBanner,
 	getSwitch,
 	openInbox,
@@ -21,14 +22,6 @@ async function openSettings({ openApp, getSampleUser }, prefs = {}, name = "Ana 
 	const app = await openApp(user);
 	await openNotificationSettings(app.page);
 	return app;
-}
-
-/** Keeps a banner on screen for every viewport. */
-function disableLongTimers(page) {
-	return page.evaluate(() => {
-		const nativeSetTimeout = window.setTimeout;
-		window.setTimeout = (callback, delayMs = 0) => (delayMs < 2000 ? nativeSetTimeout(callback, delayMs) : 0);
-	});
 }
 
 defineScreen("notification-settings", async (fixtures) => {
@@ -85,7 +78,7 @@ defineScreen("notification-banner", async ({ server, openApp, getSampleUser }) =
 	const trip = await createCrewedTrip(server, admin, [pilot], { startInHours: 72 });
 	const { page } = await openApp(pilot);
 	await relaunchApp(page);
-	await disableLongTimers(page);
+	await disableBannerTimeout(page);
 	await cancelTrip(admin, trip);
 	await getBanner(page, "is cancelled").waitFor();
 	await getButton(page, "Dismiss").nth(1).waitFor();

@@ -4,10 +4,21 @@ import type { TestServer } from "../../support/test-server";
 import { waitUntil } from "../../support/wait-until";
 import { getButton, openTab, pressButton } from "./actions";
 
+const BANNER_DURATIONS_MS = [4000, 6000];
+
 type PushStateName = keyof typeof PUSH_STORAGE_KEYS;
 
 export function getBanner(page: Page, text?: string | RegExp): Locator {
 	return page.getByRole("alert").filter({ has: getButton(page, "Dismiss notification"), hasText: text });
+}
+
+/** Discards the timers that hide a banner, so that it cannot disappear before a slow machine reaches it. */
+export function disableBannerTimeout(page: Page): Promise<void> {
+	return page.evaluate((bannerDurationsMs) => {
+		const nativeSetTimeout = window.setTimeout;
+		window.setTimeout = (callback, delayMs, ...args) =>
+			bannerDurationsMs.includes(delayMs) ? 0 : nativeSetTimeout(callback, delayMs, ...args);
+	}, BANNER_DURATIONS_MS);
 }
 
 export function getSwitch(page: Page, title: string): Locator {

@@ -36,7 +36,9 @@ export function InboxScene({ navigation }: StackSceneProps<"Inbox">) {
 		if (notice.openedAt === null) openNotice.mutate(notice.id);
 	}
 
-	const header = <ScreenHeader title="Inbox" onBack={() => navigation.goBack()} actions={<MarkAllReadButton />} />;
+	const header = (
+		<ScreenHeader title="Inbox" onBack={() => navigation.goBack()} actions={query.data && <MarkAllReadButton />} />
+	);
 	const placeholder = <EmptyState icon="notifications-outline" title="Select a notification" />;
 	return (
 		<SplitView

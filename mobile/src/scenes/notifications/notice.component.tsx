@@ -6,7 +6,7 @@ import { NoticeDetailLayout } from "../../layouts/notifications/notice-detail";
 import type { StackSceneProps } from "../../model/routes.model";
 import { useNotice } from "../../store/notifications/notice.hooks";
 import { useOpenVisibleNotice } from "../../store/notifications/open-notices.hooks";
-import { useProfile } from "../../store/session/session.hooks";
+import { useMessageAdmin } from "../my-trips/message-admin.hooks";
 
 export function NoticeScene({ route, navigation }: StackSceneProps<"Notice">) {
 	return <NoticePane noticeId={route.params.noticeId} onClose={() => navigation.goBack()} />;
@@ -15,7 +15,7 @@ export function NoticeScene({ route, navigation }: StackSceneProps<"Notice">) {
 /** A notice whose trip the user cannot open, as a pushed screen or as a side pane. */
 export function NoticePane({ noticeId, onClose }: { noticeId: string; onClose: () => void }) {
 	const navigation = useNavigation();
-	const profile = useProfile();
+	const messageAdmin = useMessageAdmin();
 	const query = useNotice(noticeId);
 	useOpenVisibleNotice(query.data);
 
@@ -25,7 +25,8 @@ export function NoticePane({ noticeId, onClose }: { noticeId: string; onClose: (
 				{(notice) => (
 					<NoticeDetailLayout
 						notice={notice}
-						onMessageAdmin={(tripCode) => navigation.navigate("Thread", { contractorId: profile.id, tripCode })}
+						onOpenTrip={(tripId) => navigation.navigate("TripDetail", { tripId })}
+						onMessageAdmin={messageAdmin}
 					/>
 				)}
 			</QueryView>

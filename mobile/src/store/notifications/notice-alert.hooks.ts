@@ -1,6 +1,7 @@
 import { type NoticeReference, toNoticeReference } from "@crewlark/domain/notifications/notice-target";
 import type { NoticeText } from "@crewlark/domain/notifications/notice-wording";
 import { useEffect, useEffectEvent } from "react";
+import { queryKeys } from "../queries/query-keys";
 import { useServices, useSession } from "../session/session.hooks";
 
 export type NoticeAlert = NoticeText & { reference: NoticeReference };
@@ -8,7 +9,7 @@ export type NoticeAlert = NoticeText & { reference: NoticeReference };
 /** Calls `handleAlert` once for each notice that may interrupt the user, whether its push or its frame arrives first. */
 export function useNoticeAlerts(handleAlert: (alert: NoticeAlert) => void): void {
 	const { device, push } = useServices();
-	const { user, realtime } = useSession();
+	const { user, realtime, refreshQueries } = useSession();
 	const onAlert = useEffectEvent(handleAlert);
 
 	useEffect(() => {
@@ -29,11 +30,11 @@ export function useNoticeAlerts(handleAlert: (alert: NoticeAlert) => void): void
 			}),
 			push.onPushReceived((receivedPush) => {
 				if (receivedPush.data.recipientId !== user.id) return;
-				// A push proves that the network is up, so a disconnected socket need not wait for its backoff.
-				if (!realtime.isConnected()) realtime.checkConnection();
+				// When the push precedes its frame, the socket may have missed the change.
+				if (!alertedNoticeIds.has(receivedPush.data.noticeId)) refreshQueries([queryKeys.all]);
 				alertOnce(receivedPush, receivedPush.data);
 			}),
 		];
 		return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-	}, [device, push, realtime, user.id]);
+	}, [device, push, realtime, refreshQueries, user.id]);
 }

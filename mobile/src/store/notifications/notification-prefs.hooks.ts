@@ -19,7 +19,7 @@ interface EditablePrefs {
 	savePrefs: (update: NotificationPrefsUpdate) => Promise<void>;
 }
 
-export function useNotificationPrefs() {
+function useNotificationPrefs() {
 	const { api } = useSession();
 	return useQuery({ queryKey: queryKeys.preferences, queryFn: () => api.getNotificationPrefs() });
 }

@@ -1,7 +1,7 @@
 import type { Notice } from "@crewlark/domain/notifications/notice.schema";
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
-import { useApi, useIsOffline } from "../session/session.hooks";
+import { useApi, useIsOffline, useServices } from "../session/session.hooks";
 import { useTrip } from "../trips/trip.hooks";
 import { useIsForeground } from "./foreground.hooks";
 import { useOpenNotice, useUnreadNoticeCount } from "./notice.hooks";
@@ -20,9 +20,19 @@ function useCanOpenNotices(): boolean {
  */
 export function useOpenTripNotices(tripId: string): void {
 	const api = useApi();
-	const trip = useTrip(tripId);
+	const { device } = useServices();
+	const { isSuccess, isFetching, refetch: refetchTrip } = useTrip(tripId);
 	const { data: unreadCount = 0, dataUpdatedAt: countedAtMs } = useUnreadNoticeCount();
-	const shouldOpen = useCanOpenNotices() && trip.isSuccess && !trip.isFetching && unreadCount > 0;
+	const shouldOpen = useCanOpenNotices() && isSuccess && !isFetching && unreadCount > 0;
+
+	// The socket may have died in the background, so the trip is reread before its notices are opened.
+	useEffect(
+		() =>
+			device.onForegroundChange((isForeground) => {
+				if (isForeground) void refetchTrip();
+			}),
+		[device, refetchTrip],
+	);
 
 	useEffect(() => {
 		// A failure leaves the notices unread, which is the safe state.

@@ -42,7 +42,7 @@ export function InboxLayout({ query, selectedNoticeId, onSelect, onOpenSettings 
 				<EmptyState
 					icon="notifications-outline"
 					title="No notifications yet"
-					description="Every trip update and message is kept here, even one that you muted or slept through."
+					description="Every update is kept here, even one that you muted or slept through."
 					action={{ appearance: "outline", label: "Choose what alerts you", onPress: onOpenSettings }}
 				/>
 			}

@@ -11,14 +11,16 @@ import { RouteText } from "../../../components/trips/route-text.component";
 import { SPACING } from "../../../model/metrics.model";
 import { formatNoticeConsequence, formatNoticeDates } from "../../../model/notice.model";
 import { useClock } from "../../../store/clock.hooks";
+import { useMyCurrentTrips } from "../../../store/my-trips/my-trips.hooks";
 import { NoticeKindBadge, NoticeKindIcon, useNoticeAppearance } from "../notice-kind";
 
 interface NoticeDetailLayoutProps {
 	notice: Notice;
+	onOpenTrip: (tripId: string) => void;
 	onMessageAdmin: (tripCode: string) => void;
 }
 
-export function NoticeDetailLayout({ notice, onMessageAdmin }: NoticeDetailLayoutProps) {
+export function NoticeDetailLayout({ notice, onOpenTrip, onMessageAdmin }: NoticeDetailLayoutProps) {
 	const { timeZone } = useClock();
 	const { label } = useNoticeAppearance(notice.kind);
 	const { trip } = notice;
@@ -29,9 +31,11 @@ export function NoticeDetailLayout({ notice, onMessageAdmin }: NoticeDetailLayou
 				<Text role="heading" variant="title" align="center" style={styles.title}>
 					{notice.title}
 				</Text>
-				<Text color="textMuted" align="center" style={styles.consequence}>
-					{formatNoticeConsequence(notice)}
-				</Text>
+				{trip ? (
+					<TripConsequence notice={notice} onOpenTrip={() => onOpenTrip(trip.id)} />
+				) : (
+					<Explanation text={notice.body} />
+				)}
 			</View>
 			<CardGroup>
 				{trip && <TripFacts notice={notice} trip={trip} />}
@@ -48,6 +52,26 @@ export function NoticeDetailLayout({ notice, onMessageAdmin }: NoticeDetailLayou
 				/>
 			)}
 		</ScrollBody>
+	);
+}
+
+/** A past removal must not tell the contractor to stay away from a trip that they hold again. */
+function TripConsequence({ notice, onOpenTrip }: { notice: Notice; onOpenTrip: () => void }) {
+	const isAssignedAgain = useMyCurrentTrips().data?.some(({ id }) => id === notice.trip?.id);
+	if (!isAssignedAgain) return <Explanation text={formatNoticeConsequence(notice)} />;
+	return (
+		<>
+			<Explanation text="This no longer applies. You have since been offered the trip again." />
+			<Button label="Open trip" onPress={onOpenTrip} style={styles.openButton} />
+		</>
+	);
+}
+
+function Explanation({ text }: { text: string }) {
+	return (
+		<Text color="textMuted" align="center" style={styles.explanation}>
+			{text}
+		</Text>
 	);
 }
 
@@ -73,7 +97,8 @@ function TripFacts({ notice, trip }: { notice: Notice; trip: NoticeTrip }) {
 const styles = StyleSheet.create({
 	summary: { alignItems: "center", gap: SPACING.xs, paddingVertical: SPACING.md },
 	title: { marginTop: SPACING.sm },
-	consequence: { maxWidth: 300 },
+	explanation: { maxWidth: 300 },
+	openButton: { alignSelf: "stretch", marginTop: SPACING.md },
 	facts: { gap: 2, padding: SPACING.lg },
 	tags: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.sm, marginBottom: SPACING.sm },
 	badge: { marginLeft: "auto" },

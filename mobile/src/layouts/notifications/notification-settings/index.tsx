@@ -1,7 +1,7 @@
 import { EVENT_TOGGLES_BY_ROLE } from "@crewlark/domain/notifications/prefs-wording";
 import { CardGroup } from "../../../components/card.component";
 import { ScrollBody } from "../../../components/screen/scroll-body.component";
-import { CommandStatus } from "../../../components/states/command-status.component";
+import { Text } from "../../../components/text.component";
 import { SwitchRow } from "../../../components/toggle-rows.component";
 import { useIsOffline, useProfile } from "../../../store/session/session.hooks";
 import { PushStatusCard } from "../push-status";
@@ -18,7 +18,11 @@ export function NotificationSettingsLayout({ prefs, onChange }: Omit<PrefsSectio
 	const sectionProps = { prefs, disabled: isOffline, onChange };
 	return (
 		<ScrollBody>
-			<CommandStatus />
+			{isOffline && (
+				<Text variant="secondary" color="textMuted" align="center">
+					Reconnect to change these settings.
+				</Text>
+			)}
 			<PushStatusCard />
 			{toggles.length > 0 && (
 				<>

@@ -5,6 +5,7 @@ import { Text } from "../../../../components/text.component";
 import { createThemedStyles } from "../../../../components/theme.hooks";
 import { Touchable } from "../../../../components/touchable.component";
 import { RADIUS, SPACING } from "../../../../model/metrics.model";
+import { preventBreaksInFacts } from "../../../../model/notice.model";
 import { useClock } from "../../../../store/clock.hooks";
 import { DeliveryText } from "../../delivery-status/extra/delivery-text.component";
 import { NoticeKindIcon } from "../../notice-kind";
@@ -28,8 +29,8 @@ export function NoticeRow({ notice, selected, onPress }: { notice: Notice; selec
 						{formatTime(notice.createdAt, timeZone)}
 					</Text>
 				</View>
-				<Text variant="secondary" color={isUnread ? "text" : "textMuted"} numberOfLines={2}>
-					{notice.body}
+				<Text variant="secondary" color={isUnread ? "text" : "textMuted"} numberOfLines={3}>
+					{notice.trip ? preventBreaksInFacts(notice.body) : notice.body}
 				</Text>
 				<DeliveryText delivery={notice.delivery} />
 			</View>

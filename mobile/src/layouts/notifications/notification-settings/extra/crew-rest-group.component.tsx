@@ -1,9 +1,11 @@
 import { PAUSE_PRESETS_MS } from "@crewlark/domain/notifications/notification-prefs";
+import { formatQuietStatus } from "@crewlark/domain/notifications/prefs-wording";
 import { findNextTimeOfDay, findPauseEnd } from "@crewlark/domain/notifications/quiet-hours";
 import { formatDuration } from "@crewlark/domain/time/duration";
 import { formatDateTimeWithZone, formatZoneCode } from "@crewlark/domain/time/time-format";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { Banner } from "../../../../components/banner.component";
 import { Button } from "../../../../components/button.component";
 import { CardGroup } from "../../../../components/card.component";
 import { ListRow } from "../../../../components/list-row.component";
@@ -20,20 +22,23 @@ export function CrewRestGroup(props: PrefsSectionProps) {
 	return (
 		<CardGroup>
 			{pauseEnd ? (
-				<ListRow
-					icon="pause-circle"
-					title="Paused for crew rest"
-					description={`Until ${formatDateTimeWithZone(pauseEnd, timeZone)}`}
-					trailing={
-						<Button size="small" label="Resume" disabled={disabled} onPress={() => onChange({ pausedUntil: null })} />
-					}
-				/>
+				<View>
+					<ListRow
+						icon="pause-circle"
+						title="Paused for crew rest"
+						description={`Until ${formatDateTimeWithZone(pauseEnd, timeZone)}`}
+						trailing={
+							<Button size="small" label="Resume" disabled={disabled} onPress={() => onChange({ pausedUntil: null })} />
+						}
+					/>
+					<Banner flush message={formatQuietStatus(prefs, now)} />
+				</View>
 			) : (
 				<PauseOptions {...props} />
 			)}
 			<SwitchRow
 				icon="alarm-outline"
-				title="Wake me for trips within 24 hours"
+				title={"Wake me for trips within\u00a024\u00a0hours"}
 				description="Even in quiet hours or a pause"
 				checked={prefs.wakeForImminentTrips}
 				disabled={disabled}
@@ -52,12 +57,7 @@ function PauseOptions({ prefs, disabled, onChange }: PrefsSectionProps) {
 
 	return (
 		<View>
-			<ListRow
-				icon="bed-outline"
-				title="Pause for crew rest"
-				description="Alerts wait, starting now"
-				disabled={disabled}
-			/>
+			<ListRow icon="bed-outline" title="Pause for crew rest" description="Alerts wait, starting now" />
 			<View style={styles.options}>
 				{PAUSE_PRESETS_MS.map((durationMs) => (
 					<Button

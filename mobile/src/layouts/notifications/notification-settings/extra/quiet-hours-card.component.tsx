@@ -1,6 +1,6 @@
 import { findQuietWindowError } from "@crewlark/domain/notifications/notification-prefs";
 import { formatQuietStatus } from "@crewlark/domain/notifications/prefs-wording";
-import type { QuietWindow } from "@crewlark/domain/notifications/quiet-hours";
+import { findPauseEnd, type QuietWindow } from "@crewlark/domain/notifications/quiet-hours";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Banner } from "../../../../components/banner.component";
@@ -22,6 +22,7 @@ const TIME_FIELDS = [
 export function QuietHoursCard(props: PrefsSectionProps) {
 	const { prefs, disabled, onChange } = props;
 	const { now } = useClock();
+	const isPaused = findPauseEnd(prefs, now) !== null;
 	return (
 		<Card>
 			<SwitchRow
@@ -39,7 +40,7 @@ export function QuietHoursCard(props: PrefsSectionProps) {
 					<DayBar quietWindow={prefs} />
 				</View>
 			)}
-			<Banner flush message={formatQuietStatus(prefs, now)} />
+			{!isPaused && <Banner flush message={formatQuietStatus(prefs, now)} />}
 		</Card>
 	);
 }

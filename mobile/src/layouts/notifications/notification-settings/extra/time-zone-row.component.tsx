@@ -14,7 +14,6 @@ export function TimeZoneRow({ prefs, disabled, onChange }: PrefsSectionProps) {
 	const { now, timeZone: deviceTimeZone } = useClock();
 	const [openSheet, setOpenSheet] = useState<"mode" | "zone" | null>(null);
 	const closeSheet = () => setOpenSheet(null);
-	const formatZone = (timeZone: string) => `${formatZoneCity(timeZone)} (${formatZoneCode(now, timeZone)})`;
 	const valueColor = disabled ? "textMuted" : "primary";
 
 	return (
@@ -25,7 +24,7 @@ export function TimeZoneRow({ prefs, disabled, onChange }: PrefsSectionProps) {
 						{prefs.timeZonePinned ? "Time zone · pinned" : "Time zone · automatic"}
 					</Text>
 					<Text variant="secondary" weight="bold" color={valueColor}>
-						{formatZone(prefs.timeZone)}
+						{`${formatZoneCity(prefs.timeZone)} (${formatZoneCode(now, prefs.timeZone)})`}
 					</Text>
 				</View>
 				<Icon name="chevron-forward" size={16} color={valueColor} />
@@ -38,13 +37,13 @@ export function TimeZoneRow({ prefs, disabled, onChange }: PrefsSectionProps) {
 						{
 							icon: prefs.timeZonePinned ? "radio-button-off" : "radio-button-on",
 							title: "Automatic",
-							description: `Follows your device as you travel. Now ${formatZone(deviceTimeZone)}.`,
+							description: "Follows your device as you travel",
 							onPress: () => onChange({ timeZonePinned: false, deviceTimeZone }),
 						},
 						{
 							icon: prefs.timeZonePinned ? "radio-button-on" : "radio-button-off",
 							title: "Pin a time zone",
-							description: "Stays on one zone, such as your home base, wherever you are.",
+							description: "Stays the same wherever you are",
 							onPress: () => setOpenSheet("zone"),
 						},
 					]}
