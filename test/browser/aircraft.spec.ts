@@ -27,3 +27,10 @@ test("the close button dismisses a sheet", async () => {
 	await pressButton(page, "Close");
 	await expect(page.getByRole("dialog")).toBeHidden();
 });
+
+test("closing a sheet asks before it discards typed text", async () => {
+	await page.getByRole("textbox", { name: "Aircraft type" }).fill("Gulfstream G700");
+	await pressButton(page, "Close");
+	await pressButton(page, "Keep editing");
+	await expect(page.getByRole("textbox", { name: "Aircraft type" })).toHaveValue("Gulfstream G700");
+});

@@ -18,17 +18,19 @@ export const HasSheetOpenedContext = createContext(true);
 export interface SheetFrameProps {
 	header: SheetHeaderProps;
 	tall: boolean;
-	canDismissByGesture: boolean;
+	/** False when `header.onClose` may leave the sheet open. */
+	canSlideClosed: boolean;
 	children: ReactNode;
 }
 
 /** The library renders the handle itself, so its data arrives by context. */
 const [HandleContext, useHandle] = createRequiredContext<{
 	header: SheetHeaderProps;
+	canSlideClosed: boolean;
 	onHeightChange: (height: number) => void;
 }>("HandleContext");
 
-export function BottomSheetFrame({ header, tall, canDismissByGesture, children }: SheetFrameProps) {
+export function BottomSheetFrame({ header, tall, canSlideClosed, children }: SheetFrameProps) {
 	const window = useWindowDimensions();
 	const insets = useSafeAreaInsets();
 	const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
@@ -38,14 +40,14 @@ export function BottomSheetFrame({ header, tall, canDismissByGesture, children }
 	const maxHeight = window.height - topInset - handleHeight - keyboardHeight;
 
 	return (
-		<HandleContext value={{ header, onHeightChange: setHandleHeight }}>
+		<HandleContext value={{ header, canSlideClosed, onHeightChange: setHandleHeight }}>
 			<BottomSheet
 				// The defaults would merge the content into one adjustable element for screen readers.
 				accessible={false}
 				accessibilityRole={null}
 				accessibilityLabel={null}
 				animationConfigs={ANIMATION_CONFIG}
-				enablePanDownToClose={canDismissByGesture}
+				enablePanDownToClose={canSlideClosed}
 				// Only the handle drags, so lists and picker wheels keep their own gestures.
 				enableContentPanningGesture={false}
 				keyboardBlurBehavior="restore"
@@ -76,7 +78,7 @@ export function BottomSheetFrame({ header, tall, canDismissByGesture, children }
 
 function Handle() {
 	const styles = useStyles();
-	const { header, onHeightChange } = useHandle();
+	const { header, canSlideClosed, onHeightChange } = useHandle();
 	const sheet = useBottomSheet();
 	return (
 		<View onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}>
@@ -85,7 +87,8 @@ function Handle() {
 				{...header}
 				onClose={() => {
 					Keyboard.dismiss();
-					sheet.forceClose();
+					if (canSlideClosed) sheet.forceClose();
+					else header.onClose();
 				}}
 			/>
 		</View>

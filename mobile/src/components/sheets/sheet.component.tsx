@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useContext } from "react";
+import { type ReactNode, type Ref, useContext, useState } from "react";
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { SPACING } from "../../model/metrics.model";
 import { useBackHandler } from "../back-handler.hooks";
@@ -6,13 +6,14 @@ import { Pane } from "../screen/pane.component";
 import { createThemedStyles, useWindowLayout } from "../theme.hooks";
 import { BottomSheetFrame } from "./bottom-sheet-frame.component";
 import { CenteredSheetFrame } from "./centered-sheet-frame.component";
+import { DiscardPrompt } from "./discard-prompt.component";
 import type { SheetHeaderProps } from "./sheet-header.component";
 import { IsSheetVisibleContext } from "./sheet-host.component";
 
 interface SheetProps extends SheetHeaderProps {
 	/** Takes the full height and leaves padding and scrolling to `children`, for a searchable list. */
 	tall?: boolean;
-	/** Stops a tap on the backdrop or a swipe from discarding typed text. The close button still works. */
+	/** Makes every way of dismissing the sheet ask first. */
 	hasUnsavedInput?: boolean;
 	/** Pinned below the content. */
 	footer?: ReactNode;
@@ -25,23 +26,35 @@ interface SheetProps extends SheetHeaderProps {
 export function Sheet({ tall = false, hasUnsavedInput = false, footer, scrollRef, children, ...header }: SheetProps) {
 	const styles = useStyles();
 	const Frame = useWindowLayout().hasTwoPanes ? CenteredSheetFrame : BottomSheetFrame;
-	useBackHandler(useContext(IsSheetVisibleContext), header.onClose);
+	const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+	function requestClose(): void {
+		if (hasUnsavedInput) setIsConfirmingDiscard(true);
+		else header.onClose();
+	}
+	useBackHandler(useContext(IsSheetVisibleContext), requestClose);
+
+	const visibleFooter = isConfirmingDiscard ? (
+		<DiscardPrompt onKeep={() => setIsConfirmingDiscard(false)} onDiscard={header.onClose} />
+	) : (
+		footer
+	);
 
 	return (
 		<View
 			role="dialog"
 			aria-modal
 			aria-label={header.title}
-			onAccessibilityEscape={header.onClose}
+			onAccessibilityEscape={requestClose}
 			style={StyleSheet.absoluteFill}
 		>
 			<Pressable
 				aria-hidden
 				tabIndex={-1}
-				onPress={() => (hasUnsavedInput ? Keyboard.dismiss() : header.onClose())}
+				onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : requestClose())}
 				style={[StyleSheet.absoluteFill, styles.backdrop]}
 			/>
-			<Frame header={header} tall={tall} canDismissByGesture={!hasUnsavedInput}>
+			<Frame header={{ ...header, onClose: requestClose }} tall={tall} canSlideClosed={!hasUnsavedInput}>
 				<Pane innerEdges={["top", "right", "bottom", "left"]} gutter={SPACING.lg}>
 					{tall ? (
 						<View style={styles.tallContent}>{children}</View>
@@ -56,7 +69,7 @@ export function Sheet({ tall = false, hasUnsavedInput = false, footer, scrollRef
 							{children}
 						</ScrollView>
 					)}
-					{Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+					{Boolean(visibleFooter) && <View style={styles.footer}>{visibleFooter}</View>}
 				</Pane>
 			</Frame>
 		</View>
