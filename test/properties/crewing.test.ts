@@ -18,7 +18,7 @@ import { actionArbitrary, performAction } from "./crewing-actions";
 /** Runs cross the clock change in New York on 14 March. */
 const START_TIME = "2027-03-11T12:00:00Z";
 const ACTION_COUNT = 60;
-const FRAME_TYPES = ["trip.updated", "assignment.updated", "user.updated"];
+const FRAME_TYPES = ["trip.updated", "assignment.updated", "user.updated", "profile.updated"];
 const server = setUpTestServer({ limits: { sweepIntervalMs: 25, requestsPerUserPerMinute: 1_000_000 } });
 
 async function createFirm(codePrefix) {
@@ -122,9 +122,9 @@ function expectEventsToMatchChanges({ role, trips: previousTrips }, frames, curr
 		expect(frames.filter(({ data }) => data.tripId && !readableIds.includes(data.tripId))).toEqual([]);
 }
 
-/** A change to a person has no `trip.updated` for each of their past trips; `user.updated` covers those. */
+/** A change to a person has no `trip.updated` for each of their past trips; these two frames cover those. */
 function doesFrameAnnounceTrip({ type, data }, trip) {
-	if (type === "user.updated")
+	if (type === "user.updated" || type === "profile.updated")
 		return trip.period === "past" && trip.assignments.some(({ userId }) => userId === data.userId);
 	return type === "trip.updated" && data.tripId === trip.id;
 }

@@ -118,7 +118,7 @@ function listReads({ trip, overlappingTrip, draft }, role) {
 					[[...queryKeys.trip(trip.id), "history"], (api) => api.listTripHistory({ params: trip, query })],
 					[queryKeys.deliveries(trip.id), (api) => api.listTripDeliveries({ params: trip })],
 					[
-						[...queryKeys.tripLists, "candidates"],
+						[...queryKeys.candidates],
 						(api) => api.listCandidates({ params: trip, query: { ...query, crewType: "pilot" } }),
 					],
 				]),

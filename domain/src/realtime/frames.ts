@@ -13,6 +13,8 @@ export type ChangeEvent =
 	| { type: "assignment.updated"; data: { assignmentId: string; tripId: string } }
 	| { type: "aircraft.updated"; data: { aircraftId: string } }
 	| { type: "user.updated"; data: { userId: string } }
+	/** The user's name may have changed. */
+	| { type: "profile.updated"; data: { userId: string } }
 	| { type: "thread.updated"; data: { threadId: string } }
 	| { type: "preferences.updated"; data: { userId: string } }
 	| { type: "inbox.updated"; data: { userId: string } }

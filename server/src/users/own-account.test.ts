@@ -45,7 +45,7 @@ test("an admin's new name is published to contractors", async () => {
 	const admin = await server.createUser("admin");
 	const socket = await (await server.createUser("contractor")).openSocket();
 	await admin.api.updateProfile({ body: { name: "Maya Chen" } });
-	expect(await socket.takeFrame("user.updated")).toEqual({ userId: admin.id });
+	expect(await socket.takeFrame("profile.updated")).toEqual({ userId: admin.id });
 });
 
 test("a deletion request is counted until it is taken back", async () => {

@@ -14,20 +14,22 @@ interface UserChange {
 	at: Date;
 }
 
-/** Writes the audit entry, and publishes `user.updated` to the user and to `audienceRoles`. */
+/** Writes the audit entry, and publishes `user.updated` to the user, admins and developers. */
 export async function recordUserChange(
 	transaction: Queryable,
 	{ action, actorId, userId, at }: UserChange,
-	audienceRoles: readonly Role[] = STAFF_ROLES,
 ): Promise<void> {
 	await writeAuditEntries(transaction, [{ action, actorId, entityId: userId, at }]);
 	await publishEvents(transaction, [
-		{ event: { type: "user.updated", data: { userId } }, audience: { roles: audienceRoles, userIds: [userId] } },
+		{ event: { type: "user.updated", data: { userId } }, audience: { roles: STAFF_ROLES, userIds: [userId] } },
 	]);
 }
 
 /** Also reaches the contractors who display the name: co-crew on trips, and all of them for the sender of admin messages. */
 export async function recordProfileChange(transaction: Queryable, change: UserChange, userRole: Role): Promise<void> {
-	await recordUserChange(transaction, change, userRole === "contractor" ? STAFF_ROLES : ROLES);
-	await publishUserTripEvents(transaction, change.userId, change.at);
+	const { userId } = change;
+	const audience = { roles: userRole === "contractor" ? STAFF_ROLES : ROLES, userIds: [userId] };
+	await recordUserChange(transaction, change);
+	await publishEvents(transaction, [{ event: { type: "profile.updated", data: { userId } }, audience }]);
+	await publishUserTripEvents(transaction, userId, change.at);
 }

@@ -11,6 +11,7 @@ export const queryKeys = {
 	airports: ["airports"],
 	/** Anything that any trip can change: lists, the calendar, counts, crew candidates and aircraft conflicts. */
 	tripLists: ["tripLists"],
+	candidates: ["tripLists", "candidates"],
 	tripDetails: ["trip"],
 	/** The exact key holds the `Trip`. Longer keys hold data that only this trip changes, such as its history. */
 	trip: (tripId: string) => ["trip", tripId] as const,
@@ -36,6 +37,15 @@ export function getAffectedQueryKeys(frame: ServerFrame): QueryKey[] {
 		case "aircraft.updated":
 			return [queryKeys.aircraft, queryKeys.tripDetails, queryKeys.tripLists, queryKeys.audit];
 		case "user.updated":
+			return [
+				queryKeys.users,
+				queryKeys.profile,
+				queryKeys.candidates,
+				queryKeys.tripDetails,
+				queryKeys.threads,
+				queryKeys.audit,
+			];
+		case "profile.updated":
 			// A user's name appears in almost every response.
 			return [queryKeys.all];
 		case "thread.updated":

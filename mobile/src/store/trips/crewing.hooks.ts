@@ -12,7 +12,7 @@ export function useCandidates(tripId: string, crewType: CrewType, searchText: st
 	const api = useApi();
 	const filters = { crewType, q: useDebouncedValue(searchText.trim()) || undefined };
 	return usePagedQuery({
-		queryKey: [...queryKeys.tripLists, "candidates", tripId, filters],
+		queryKey: [...queryKeys.candidates, tripId, filters],
 		fetchPage: (cursor) => api.listCandidates({ params: { id: tripId }, query: { ...filters, cursor } }),
 		isTransient: true,
 	});
