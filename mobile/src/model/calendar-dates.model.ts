@@ -67,7 +67,9 @@ export function getAdjacentPageDate(view: CalendarView, date: string, direction:
 export function formatPageTitle(view: CalendarView, date: string, today: string): string {
 	if (view === "month") return formatDate(date, "MMMM YYYY");
 	const { startDate, endDate } = getWeekSpan(date);
-	return formatDateRange(startDate, endDate, { showWeekday: false, currentDate: today });
+	// A phone's header has no room for two months and a year.
+	const currentDate = getMonthStart(startDate) === getMonthStart(endDate) ? today : undefined;
+	return formatDateRange(startDate, endDate, { showWeekday: false, currentDate });
 }
 
 /** "Monday 10 May" */

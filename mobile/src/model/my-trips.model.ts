@@ -1,5 +1,9 @@
 import type { Assignment } from "@crewlark/domain/assignments/assignment.schema";
-import { type ContractorActions, getContractorActions } from "@crewlark/domain/assignments/contractor-actions";
+import {
+	checkDecline,
+	type ContractorActions,
+	getContractorActions,
+} from "@crewlark/domain/assignments/contractor-actions";
 import { getMyTripsSection, groupMyTrips, type MyTripsSection } from "@crewlark/domain/assignments/my-trips-sections";
 import type { Instant } from "@crewlark/domain/time/local-time";
 import { formatDateRange, formatDateTimeWithZone, formatTimeWithZone } from "@crewlark/domain/time/time-format";
@@ -45,17 +49,23 @@ export function formatCardDescription(
 		const nextEvent = hasReached(trip.startAt, now)
 			? `Ends ${formatTimeWithZone(trip.endAt, trip.endTz)}`
 			: `Departs ${formatTimeWithZone(trip.startAt, trip.startTz)}`;
-		// No-break spaces keep the time and its zone on one line.
-		parts.push(nextEvent.replaceAll(" ", "\u00A0"));
+		parts.push(preventLineBreaks(nextEvent));
 	}
 	return parts.join(" · ");
 }
 
 /** "You accepted the pilot seat" */
 export function describeOwnAssignment(trip: Trip, { state, crewType }: Assignment, now: Instant): string {
-	const seat = formatSeat(crewType);
+	const seat = preventLineBreaks(formatSeat(crewType));
 	if (getDisplayStatus(trip, now) === "expired") return `The offer of the ${seat} has expired`;
 	return state === "offered" ? `You’re offered the ${seat}` : `You ${state} the ${seat}`;
+}
+
+/** The contractor's own decline reason, or the rule that now prevents a decline. */
+export function explainOwnAssignment(trip: Trip, assignment: Assignment, now: Instant): string | undefined {
+	if (assignment.declineReason) return `“${assignment.declineReason}”`;
+	const { isDeclineClosed } = getContractorActions(trip, assignment, now);
+	return isDeclineClosed ? checkDecline(trip, assignment, now)?.message : undefined;
 }
 
 /** Returns null for a past trip, which takes no response. */
@@ -77,7 +87,7 @@ export function getResponsePrompt(trip: Trip, assignment: Assignment, now: Insta
 	const warning = assignment.overlappingTrips.length > 0 ? describeOverlap(assignment.overlappingTrips) : null;
 	return actions.canDecline
 		? { kind: "declinable", canAccept, warning, hint: `Declining closes ${deadline}` }
-		: { kind: "locked", canAccept, warning, hint: "Can’t make it? Declining closed 48 hours before departure." };
+		: { kind: "locked", canAccept, warning, hint: "Declining has closed.\nCan’t make this trip?" };
 }
 
 function getOfferHint({ acceptViolation, isAcceptFinal }: ContractorActions, deadline: string): string | null {
@@ -85,4 +95,8 @@ function getOfferHint({ acceptViolation, isAcceptFinal }: ContractorActions, dea
 	if (acceptViolation?.code === "overlap") return "You can’t accept while the trips overlap";
 	if (acceptViolation) return null;
 	return isAcceptFinal ? "Accepting is final this close to departure" : `Accepting becomes final ${deadline}`;
+}
+
+function preventLineBreaks(text: string): string {
+	return text.replaceAll(" ", "\u00A0");
 }

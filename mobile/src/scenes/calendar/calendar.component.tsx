@@ -1,5 +1,5 @@
-import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useCallback, useState } from "react";
 import { ScreenHeader } from "../../components/screen/screen-header.component";
 import { Screen } from "../../components/screen/screen.component";
 import { SplitView, useDetailSelection } from "../../components/screen/split-view.component";
@@ -20,14 +20,11 @@ export function CalendarScene() {
 	// Null follows today, also past midnight.
 	const [chosenDate, setChosenDate] = useState<string | null>(null);
 	const [isDayPaneOpen, setIsDayPaneOpen] = useState(false);
-	const {
-		selection: selectedTripId,
-		openDetail,
-		closeDetail,
-	} = useDetailSelection<string>((tripId) => navigation.navigate("TripDetail", { tripId }));
+	const pushTripDetail = useCallback((tripId: string) => navigation.navigate("TripDetail", { tripId }), [navigation]);
+	const { selection: selectedTripId, openDetail, closeDetail } = useDetailSelection(pushTripDetail);
 
 	const selectedDate = chosenDate ?? today;
-	const query = useCalendarTrips(getMonthGridSpan(selectedDate));
+	const query = useCalendarTrips(getMonthGridSpan(selectedDate), { isVisible: useIsFocused() });
 	const createTrip = () => navigation.navigate("TripEditor", { mode: "create", date: selectedDate });
 	const sharedProps = {
 		selectedDate,

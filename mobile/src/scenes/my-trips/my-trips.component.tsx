@@ -33,13 +33,16 @@ export function MyTripsScene() {
 
 	const sections = buildMyTripsSections(currentQuery.data ?? [], pastQuery.data ?? [], now);
 	const notices = noticeQuery.data ?? [];
-	const isEmpty = currentQuery.data?.length === 0 && sections.past.length === 0 && notices.length === 0;
+	const hasNoCurrentCards = currentQuery.data?.length === 0 && notices.length === 0;
+	const isEmpty = hasNoCurrentCards && pastQuery.data?.length === 0;
+	// The empty state must not show before the past trips have loaded.
+	const requiredQuery = hasNoCurrentCards && pastQuery.data === undefined ? pastQuery : currentQuery;
 
 	return (
 		<SplitView
 			main={
 				<Screen header={<ScreenHeader title="My Trips" actions={<InboxBell />} />}>
-					<QueryView query={currentQuery}>
+					<QueryView query={requiredQuery}>
 						{() => (
 							<MyTripsLayout
 								sections={sections}

@@ -15,13 +15,18 @@ export interface CalendarQuery extends QueryState<TripSummary[]> {
 }
 
 /** At least every trip that covers a day of the span. Offline, newer saved trip details replace the span's copies. */
-export function useCalendarTrips({ startDate: from, endDate: to }: DateSpan): CalendarQuery {
+export function useCalendarTrips(
+	{ startDate: from, endDate: to }: DateSpan,
+	{ isVisible }: { isVisible: boolean },
+): CalendarQuery {
 	const { api, user, queryClient } = useSession();
 	const { now } = useClock();
 	const isOffline = useIsOffline();
 	const { data, dataUpdatedAt, error, refetch } = useQuery({
 		queryKey: [...queryKeys.tripLists, "calendar", { from, to }],
 		queryFn: () => fetchAllPages((pageQuery) => api.listTrips({ query: { from, to, ...pageQuery } })),
+		// A hidden calendar refetches once when it is shown again, instead of on every event.
+		subscribed: isVisible,
 	});
 
 	const trips = useMemo(() => {

@@ -14,7 +14,7 @@ import type { CalendarLayoutProps } from "../calendar-layout-props";
 import { DayStrip } from "./extra/day-strip.component";
 import { WeekTripRow } from "./extra/week-trip-row.component";
 
-const DETAILS_COLUMN_WIDTH = 280;
+const DETAILS_COLUMN_WIDTH = 300;
 
 /** One row per trip, with its bar on a seven-day timeline. */
 export function WeekLayout({

@@ -75,7 +75,7 @@ export function MyTripsLayout({
 						))}
 					</Section>
 				))}
-				{visibleSections.length === 0 && (
+				{visibleSections.length === 0 && notices.length === 0 && (
 					<EmptyState
 						icon="airplane-outline"
 						title="No assignments yet"

@@ -49,10 +49,17 @@ export function WeekTripRow({ trip, selectedDate, metrics, isWide, selected, onP
 				</View>
 			</View>
 			<View style={[styles.details, isWide && styles.wideDetails]}>
-				<RouteText route={trip.route} variant="body" />
+				<View style={styles.line}>
+					<View style={styles.lineItem}>
+						<RouteText route={trip.route} variant="body" />
+					</View>
+					<Text variant="tag" weight="semibold" color="textMuted">
+						{trip.code}
+					</Text>
+				</View>
 				<Text variant="secondary">{formatTripTimes(trip)}</Text>
-				<View style={styles.aircraftAndFill}>
-					<Text variant="secondary" color="textMuted" style={styles.aircraft}>
+				<View style={styles.line}>
+					<Text variant="secondary" color="textMuted" style={styles.lineItem}>
 						{formatAircraft(trip)}
 					</Text>
 					<CrewFill requirements={trip.requirements} />
@@ -66,18 +73,25 @@ export function WeekTripRow({ trip, selectedDate, metrics, isWide, selected, onP
 const useStyles = createThemedStyles((colors) => ({
 	row: { backgroundColor: colors.surface, borderBottomWidth: 1, borderBottomColor: colors.divider, overflow: "hidden" },
 	wideRow: { flexDirection: "row-reverse" },
-	timeline: { justifyContent: "center", paddingVertical: SPACING.sm },
+	timeline: { justifyContent: "center", paddingVertical: 6, backgroundColor: colors.canvas },
 	columns: { flexDirection: "row" },
 	column: { flex: 1, borderRightWidth: GRID_LINE_WIDTH, borderRightColor: colors.divider },
 	selectedColumn: { backgroundColor: colors.primarySoft },
-	details: { gap: 2, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
-	wideDetails: { flex: 1, paddingTop: SPACING.md, borderRightWidth: GRID_LINE_WIDTH, borderRightColor: colors.divider },
-	aircraftAndFill: {
+	details: { gap: 2, paddingHorizontal: SPACING.lg, paddingTop: 6, paddingBottom: SPACING.lg },
+	wideDetails: {
+		flex: 1,
+		paddingTop: SPACING.md,
+		paddingBottom: SPACING.md,
+		borderRightWidth: GRID_LINE_WIDTH,
+		borderRightColor: colors.divider,
+	},
+	line: {
+		alignItems: "center",
 		flexDirection: "row",
 		flexWrap: "wrap",
 		justifyContent: "space-between",
 		columnGap: SPACING.sm,
 		rowGap: 2,
 	},
-	aircraft: { maxWidth: "100%" },
+	lineItem: { maxWidth: "100%" },
 }));

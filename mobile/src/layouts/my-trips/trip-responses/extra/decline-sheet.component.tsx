@@ -65,9 +65,7 @@ export const DeclineSheet = createSheet(function DeclineSheet({
 				</>
 			}
 		>
-			<Text>
-				{`You ${isAccepted ? "give up" : "turn down"} the ${formatSeat(assignment.crewType)}. Only an admin can offer it to you again.`}
-			</Text>
+			<Text>{`You give up the ${formatSeat(assignment.crewType)}. Only an admin can offer it again.`}</Text>
 			<FormTextField
 				control={control}
 				name="reason"
