@@ -13,6 +13,11 @@ export function listChangeFrames(before: FakeState, after: FakeState, now: strin
 
 	for (const { action, entityId, tripId } of listChangedRows(before.auditEntries, after.auditEntries)) {
 		if (action.startsWith("user.")) addFrame("user.updated", { userId: entityId }, [...staffIds, entityId]);
+		if (action === "user.updated" || action === "user.deleted") {
+			const isContractor = findRow(before.users, entityId).role === "contractor";
+			const contractorIds = isContractor ? [entityId] : listActiveUserIds(after, ["contractor"]);
+			addFrame("profile.updated", { userId: entityId }, [...staffIds, ...contractorIds]);
+		}
 		if (action === "assignment.reminded") addFrame("trip.updated", { tripId }, staffIds);
 	}
 	for (const [userId, prefs] of Object.entries(after.prefsByUserId)) {

@@ -59,6 +59,7 @@ export const CONTRACT_SCENARIOS = {
 		await admin.api.resendInvitation(toIdParams(user));
 		await admin.api.updateUser({ ...toIdParams(user), body: { role: "developer" } });
 		await pilot.api.updateProfile({ body: { phone: "+1 201 555 0142" } });
+		await admin.api.updateProfile({ body: { name: "Alexandra Morgan" } });
 		await pilot.api.getProfile();
 		await admin.api.getUser(toIdParams(user));
 		for (const query of [{}, { q: "hadd" }, { crewType: "pilot" }]) await admin.api.listUsers({ query });
