@@ -13,10 +13,11 @@ export function runMaintenanceQuery(text: string) {
 	return withOwnerConnection(getMaintenanceUrl(), (client) => client.query(text));
 }
 
-export async function createEmptyDatabase(templateName = "template0") {
+/** The `file_copy` strategy forces checkpoints, so it is faster only for a large template. */
+export async function createEmptyDatabase(templateName = "template0", strategy: "wal_log" | "file_copy" = "wal_log") {
 	const name = `crewlark_test_${randomBytes(6).toString("hex")}`;
 	const url = replaceDatabaseName(getMaintenanceUrl(), name);
-	await runMaintenanceQuery(`create database ${name} template ${templateName}`);
+	await runMaintenanceQuery(`create database ${name} template ${templateName} encoding 'UTF8' strategy ${strategy}`);
 	const pool = new pg.Pool({ connectionString: url, max: 3, application_name: "crewlark_test_owner" });
 	// Fault tests and `drop` terminate idle connections.
 	pool.on("error", () => undefined);

@@ -10,6 +10,7 @@ import {
 	createDraftTrip,
 	createPublishedTrip,
 	declineOffer,
+	editTrip,
 	offerSeat,
 	offerSeats,
 	readTrip,
@@ -27,6 +28,13 @@ beforeEach(async () => {
 });
 
 describe("a contractor's trips", () => {
+	test("after an aircraft change, the crew can read the new aircraft and not the old one", async () => {
+		const trip = await createCrewedTrip(server, admin, [pilot]);
+		await editTrip(admin, trip, { aircraft: { registration: "N8XCL", type: "Falcon 8X" } });
+		const { rows } = await server.database.queryAsUser(pilot.id, "select registration from aircraft");
+		expect(rows).toEqual([{ registration: "N8XCL" }]);
+	});
+
 	test("acceptance check 8, draft privacy: a draft queried by id looks like a trip that does not exist", async () => {
 		const draft = await createDraftTrip(server, admin);
 		const { body } = await pilot.sendRequest("GET", `/trips/${randomUUID()}`);

@@ -1,6 +1,6 @@
-import { FlashList } from "@shopify/flash-list";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { Divider } from "@ui-kitten/components";
-import type { ReactElement } from "react";
+import { type ReactElement, useRef } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MAX_CONTENT_WIDTH, SPACING } from "../../model/metrics.model";
@@ -36,11 +36,18 @@ export function PagedList<Item extends { id: string }>({
 	const refreshControl = usePullToRefresh(query.refetch);
 	const hasCards = appearance === "cards";
 	const cellStyle = [styles.cell, hasCards && { paddingHorizontal: gutter, paddingTop: SPACING.md }];
+	const listRef = useRef<FlashListRef<Item>>(null);
+
+	function loadNextPageIfVisible(): void {
+		// A hidden list measures every row as 0 high, so it would reach its end again after each page.
+		if (listRef.current?.getWindowSize().height !== 0) query.loadNextPage();
+	}
 
 	return (
 		<QueryView query={query} skeleton={appearance}>
 			{(items) => (
 				<FlashList
+					ref={listRef}
 					data={items}
 					keyExtractor={(item) => item.id}
 					getItemType={getItemType}
@@ -53,7 +60,7 @@ export function PagedList<Item extends { id: string }>({
 					ListHeaderComponent={header && <View style={cellStyle}>{header}</View>}
 					ListEmptyComponent={emptyState}
 					ListFooterComponent={query.hasNextPage ? <NextPageStatus query={query} /> : null}
-					onEndReached={query.loadNextPage}
+					onEndReached={loadNextPageIfVisible}
 					onEndReachedThreshold={1}
 					// A live insertion above the viewport keeps the scroll position, except at the very top, where it must show.
 					maintainVisibleContentPosition={{ autoscrollToTopThreshold: 0 }}
