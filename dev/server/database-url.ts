@@ -1,5 +1,4 @@
 import { existsSync } from "node:fs";
-import { userInfo } from "node:os";
 import { parseDatabaseUrl } from "@crewlark/server/core/settings";
 
 const MAINTENANCE_DATABASE_NAME = "postgres";
@@ -10,9 +9,9 @@ const SOCKET_DIRECTORY = "/var/run/postgresql";
 /** Returns `DATABASE_URL`, or `defaultDatabaseName` on the local server as the current user. */
 export function getDatabaseUrl(defaultDatabaseName: string): string {
 	const socketQuery = existsSync(`${SOCKET_DIRECTORY}/.s.PGSQL.5432`) ? `?host=${SOCKET_DIRECTORY}` : "";
-	const url = new URL(process.env.DATABASE_URL ? parseDatabaseUrl(process.env) : `postgres://localhost/${socketQuery}`);
-	if (!url.username && !url.searchParams.has("user"))
-		url.searchParams.set("user", process.env.PGUSER ?? userInfo().username);
+	const url = new URL(
+		parseDatabaseUrl({ DATABASE_URL: process.env.DATABASE_URL || `postgres://localhost/${socketQuery}` }),
+	);
 	if (url.pathname.length <= 1) url.pathname = defaultDatabaseName;
 	return url.href;
 }

@@ -39,6 +39,7 @@ export function listTestLogins(settings: Settings) {
 function createDatabaseIfMissing(databaseName: string): Promise<void> {
 	return withOwnerConnection(getMaintenanceUrl(), async (client) => {
 		const { rowCount } = await client.query("select from pg_database where datname = $1", [databaseName]);
-		if (!rowCount) await client.query(`create database ${pg.escapeIdentifier(databaseName)}`);
+		if (rowCount) return;
+		await client.query(`create database ${pg.escapeIdentifier(databaseName)} template template0 encoding 'UTF8'`);
 	});
 }

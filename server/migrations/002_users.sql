@@ -24,7 +24,6 @@ create table users (
 	check ((role = 'contractor') = (crew_type is not null)),
 	check ((email is null) = (deleted_at is not null))
 );
-create index users_name_idx on users (name, id);
 create index users_sort_name_idx on users (sort_name, id);
 create index users_deletion_request_idx on users (id) where deletion_requested_at is not null and deleted_at is null;
 create index users_admin_idx on users (id) where role = 'admin' and active;

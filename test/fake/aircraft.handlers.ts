@@ -1,5 +1,6 @@
 import { checkAircraftChoice, newAircraftSchema } from "@crewlark/domain/aircraft/aircraft-rules";
 import { toMatchKey } from "@crewlark/domain/aircraft/aircraft.schema";
+import { parseInput } from "@crewlark/domain/api/parse-input";
 import { assertAllowed } from "@crewlark/domain/trips/rule-violation";
 import type { TripInput } from "@crewlark/domain/trips/trip-input.schema";
 import { doTripsOverlap } from "@crewlark/domain/trips/trip-overlap";
@@ -14,7 +15,6 @@ import {
 	toPage,
 	writeAuditEntry,
 } from "./fake-state";
-import { parseInput } from "./parse-input";
 import { listStaffTrips } from "./trip-views";
 
 export const aircraftHandlers: FakeHandlers = {

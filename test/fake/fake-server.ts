@@ -1,5 +1,6 @@
 import { createApi } from "@crewlark/domain/api/api";
 import { ApiError, createForbiddenError } from "@crewlark/domain/api/api-error";
+import { parseInput } from "@crewlark/domain/api/parse-input";
 import type { ClientFrame, ServerFrame } from "@crewlark/domain/realtime/frames";
 import type { Role, User } from "@crewlark/domain/users/user.schema";
 import type { ApiTransport } from "@crewlark/mobile/src/services/api.service";
@@ -14,7 +15,6 @@ import { diagnosticsHandlers } from "./diagnostics.handlers";
 import { createFakeState, type FakeHandlers, type FakeTransaction, findRow } from "./fake-state";
 import { messageHandlers, sendMessage } from "./message.handlers";
 import { notificationHandlers } from "./notification.handlers";
-import { parseInput } from "./parse-input";
 import { settleTripStatuses } from "./trip-commands";
 import { tripCommandHandlers } from "./trip-command.handlers";
 import { tripQueryHandlers } from "./trip-query.handlers";

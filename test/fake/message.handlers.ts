@@ -1,4 +1,5 @@
 import { ApiError, createForbiddenError, createValidationError } from "@crewlark/domain/api/api-error";
+import { parseInput } from "@crewlark/domain/api/parse-input";
 import { type Message, messageInputSchema, messageSchema } from "@crewlark/domain/messages/message.schema";
 import { type Thread, THREAD_CLOSED_MESSAGE } from "@crewlark/domain/messages/thread.schema";
 import {
@@ -14,7 +15,6 @@ import {
 	toPage,
 } from "./fake-state";
 import { markNoticesOpened, notifyUsers } from "./notices";
-import { parseInput } from "./parse-input";
 import { matchesUserSearch } from "./user.handlers";
 
 export const messageHandlers: FakeHandlers = {

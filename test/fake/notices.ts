@@ -71,6 +71,7 @@ export function decideBanner(state: FakeState, row, now: string) {
 		currentTrip: row.trip && getStaffTrip(state, row.trip.id),
 		assignmentState: findRow(state.assignments, row.assignmentId)?.state ?? null,
 		withdrawsKnownOffer: true,
+		isKnownChange: false,
 		releasedAt: now,
 	};
 	const recipient = { prefs: getPrefs(state, row.userId), isEligible: true, hasPushRoute: false };

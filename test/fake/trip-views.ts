@@ -49,10 +49,15 @@ export function getStaffTrip(state: FakeState, tripId: string): Trip {
 /** The trips that the caller may read, as the caller reads them. */
 export function listReadableTrips({ state, caller }: FakeTransaction): Trip[] {
 	const trips = listStaffTrips(state);
-	if (caller.role !== "contractor") return trips;
+	if (caller.role === "admin") return trips;
+	if (caller.role === "developer") return trips.map(omitDeclineReasons);
 	return trips
 		.filter((trip) => canContractorReadTrip(trip, caller.id))
 		.map((trip) => toContractorTrip(trip, caller.id));
+}
+
+function omitDeclineReasons(trip: Trip): Trip {
+	return { ...trip, assignments: trip.assignments.map((assignment) => ({ ...assignment, declineReason: null })) };
 }
 
 export function requireReadableTrip(transaction: FakeTransaction, tripId: string): Trip {

@@ -93,6 +93,7 @@ export function buildQueuedNotice(kind, { notice: noticeOverrides = {}, trip = {
 		},
 		assignmentState: kind === "acceptance" ? "accepted" : "offered",
 		withdrawsKnownOffer: true,
+		isKnownChange: false,
 		releasedAt: "2000-01-01T00:00:00.000Z",
 		...overrides,
 	};

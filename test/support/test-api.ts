@@ -35,7 +35,8 @@ export function createTestApi(serverUrl: string, getAccessToken?: () => string |
 			assert.equal(response.status, error.status, `status code of ${name}`);
 			throw error;
 		}
-		assert.equal(response.status, getSuccessStatus(route), `status code of ${name}`);
+		const expectedStatuses = route.createsIfMissing ? [200, 201] : [getSuccessStatus(route)];
+		assert.ok(expectedStatuses.includes(response.status), `status code ${response.status} of ${name}`);
 		// Parsing strips unknown keys, so this comparison also detects an undeclared field.
 		assert.deepEqual(response.body, route.response?.parse(response.body));
 		return response.body;

@@ -10,6 +10,7 @@ import {
 } from "../api/common.schema";
 import type { RouteDefinition } from "../api/route-definition";
 import { tripReferenceSchema } from "../trips/trip-reference.schema";
+import { STAFF_ROLES } from "../users/user.schema";
 import { aircraftSchema, aircraftTypeSchema } from "./aircraft.schema";
 
 export const aircraftRoutes = {
@@ -17,7 +18,7 @@ export const aircraftRoutes = {
 		method: "GET",
 		path: "/aircraft",
 		summary: "List aircraft by registration",
-		access: ["admin", "developer"],
+		access: STAFF_ROLES,
 		query: pageQuerySchema.extend({ q: searchTextSchema.optional(), active: queryBooleanSchema.optional() }),
 		response: createPageSchema(aircraftSchema),
 	},

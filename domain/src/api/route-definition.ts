@@ -15,6 +15,8 @@ export interface RouteDefinition {
 	response?: z.ZodType;
 	/** Defaults to 200 when `response` is set, otherwise to 204. */
 	successStatus?: 201;
+	/** The route responds with 201 when it creates its result and with 200 when it finds it. */
+	createsIfMissing?: true;
 }
 
 type RequestPart = "params" | "query" | "body";

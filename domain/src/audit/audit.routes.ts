@@ -1,5 +1,6 @@
 import { createPageSchema, idSchema, pageQuerySchema } from "../api/common.schema";
 import type { RouteDefinition } from "../api/route-definition";
+import { STAFF_ROLES } from "../users/user.schema";
 import { auditEntitySchema, auditEntrySchema } from "./audit.schema";
 
 export const auditRoutes = {
@@ -7,7 +8,7 @@ export const auditRoutes = {
 		method: "GET",
 		path: "/audit",
 		summary: "List audit entries, newest first",
-		access: ["admin", "developer"],
+		access: STAFF_ROLES,
 		query: pageQuerySchema.extend({ entity: auditEntitySchema.optional(), actorId: idSchema.optional() }),
 		response: createPageSchema(auditEntrySchema),
 	},

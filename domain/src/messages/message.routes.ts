@@ -25,6 +25,7 @@ export const messageRoutes = {
 		access,
 		body: z.object({ contractorId: idSchema.optional().describe("A contractor may omit their own id.") }),
 		response: threadSchema,
+		createsIfMissing: true,
 	},
 	countUnreadMessages: {
 		method: "GET",

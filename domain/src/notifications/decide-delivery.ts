@@ -1,6 +1,7 @@
 import type { AssignmentState } from "../assignments/assignment.schema";
 import { DAY_MS, MINUTE_MS } from "../time/duration";
 import { hasReached } from "../trips/trip-deadlines";
+import { isClosedStatus } from "../trips/trip-status";
 import type { TripStatus } from "../trips/trip.schema";
 import type { DeliveryChannel, HoldReason, SkipReason } from "./delivery.schema";
 import { EVENT_BY_NOTICE_KIND, isUrgentKind } from "./notice-kind";
@@ -28,6 +29,8 @@ export interface QueuedNotice {
 	assignmentState: AssignmentState | null;
 	/** For an offer withdrawal: the offer reached the recipient, and they have had no newer offer on the trip. */
 	withdrawsKnownOffer: boolean;
+	/** For a change: it was sent, or a send was attempted, on some channel. */
+	isKnownChange: boolean;
 	/** When the notice was created or, after a hold, released. */
 	releasedAt: string;
 }
@@ -63,7 +66,7 @@ export function decideDelivery(queued: QueuedNotice, { channel, recipient, now }
 }
 
 function isStale({ notice, currentTrip, assignmentState, withdrawsKnownOffer }: QueuedNotice, now: Date): boolean {
-	const isTripClosed = currentTrip?.status === "cancelled" || currentTrip?.status === "completed";
+	const isTripClosed = currentTrip ? isClosedStatus(currentTrip.status) : false;
 	switch (notice.kind) {
 		case "offer":
 			return isTripClosed || assignmentState !== "offered" || !currentTrip || hasReached(currentTrip.endAt, now);

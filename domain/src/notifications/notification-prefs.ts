@@ -51,7 +51,7 @@ export function applyPrefsUpdate(
 	if (windowError) {
 		throw createValidationError({ [update.quietEnd ? "quietEnd" : "quietStart"]: windowError });
 	}
-	if (update.pausedUntil) {
+	if (update.pausedUntil && update.pausedUntil !== prefs.pausedUntil) {
 		const durationMs = Date.parse(update.pausedUntil) - now.getTime();
 		if (durationMs <= 0) {
 			throw createValidationError({ pausedUntil: "Choose a time in the future." });

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { createPageSchema, idParamsSchema, idSchema, pageQuerySchema } from "../api/common.schema";
 import type { RouteDefinition } from "../api/route-definition";
-import { ROLES } from "../users/user.schema";
+import { ROLES, STAFF_ROLES } from "../users/user.schema";
 import { assignmentDeliverySchema, pushRouteSchema, testPushResultSchema } from "./delivery.schema";
 import { deviceTokenInputSchema, deviceTokenSchema } from "./device-token.schema";
 import { noticeSchema } from "./notice.schema";
@@ -110,7 +110,7 @@ export const notificationRoutes = {
 		method: "GET",
 		path: "/trips/:id/deliveries",
 		summary: "List what became of the latest notice of each assignment of a trip",
-		access: ["admin", "developer"],
+		access: STAFF_ROLES,
 		params: idParamsSchema,
 		response: createPageSchema(assignmentDeliverySchema),
 	},

@@ -28,6 +28,11 @@ test("edits that cancel out are stale", () => {
 	});
 });
 
+test("an edit that reverts a known change is sent", () => {
+	const plan = planDeliveries([buildEdit(0, 1, { isKnownChange: true }), buildEdit(1, 0)], context);
+	expect(listSentChanges(plan)).toEqual([buildDelayChange(1, 0)]);
+});
+
 test("a reminder survives edits that cancel out", () => {
 	const plan = planDeliveries([buildEdit(0, 1, { isReminder: true }), buildEdit(1, 2), buildEdit(2, 1)], context);
 	expect(listSentChanges(plan)).toEqual([buildDelayChange(0, 1)]);

@@ -34,8 +34,11 @@ export function planDeliveries(queue: QueuedNotice[], context: DeliveryContext):
 			group?.push(notice);
 		}
 	}
+	const knownChanges = queue.flatMap(({ notice, isKnownChange }) =>
+		isKnownChange && notice.change ? [notice.change] : [],
+	);
 	for (const notices of noticesByMergeKey.values()) {
-		const primary = findPrimaryNotice(notices);
+		const primary = findPrimaryNotice(notices, knownChanges);
 		if (primary) {
 			plan.sends.push({ primary, notices });
 		} else {
@@ -61,10 +64,10 @@ function getMergeKey({ id, kind }: NoticeContent): string {
 }
 
 /** Undefined when `notices` are changes that cancel out. An offer holds the current facts, so it covers changes. */
-function findPrimaryNotice(notices: NoticeContent[]): NoticeContent | undefined {
+function findPrimaryNotice(notices: NoticeContent[], knownChanges: NoticeChange[]): NoticeContent | undefined {
 	const latest = notices.filter(({ kind }) => kind === "offer").at(-1) ?? notices.at(-1);
 	if (!latest?.change) return latest;
-	const change = findNetChange(notices, latest.change);
+	const change = findNetChange(notices, latest.change) ?? findRevertingChange(knownChanges, latest.change);
 	return change && { ...latest, change, isReminder: notices.every(({ isReminder }) => isReminder) };
 }
 
@@ -76,4 +79,10 @@ function findNetChange(notices: NoticeContent[], { after }: NoticeChange): Notic
 		(snapshot) => snapshot && hasCrewChange(snapshot, after),
 	);
 	return before && { before, after };
+}
+
+/** Edits that cancel out are still a change for someone who was told of the values in between. */
+function findRevertingChange(knownChanges: NoticeChange[], { after }: NoticeChange): NoticeChange | undefined {
+	const revertedChange = knownChanges.filter((change) => hasCrewChange(change.after, after)).at(-1);
+	return revertedChange && { before: revertedChange.after, after };
 }

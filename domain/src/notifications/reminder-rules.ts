@@ -1,6 +1,7 @@
 import type { Assignment } from "../assignments/assignment.schema";
 import { MINUTE_MS } from "../time/duration";
 import { hasReached } from "../trips/trip-deadlines";
+import { isClosedStatus } from "../trips/trip-status";
 import type { Trip } from "../trips/trip.schema";
 
 export const REMINDER_INTERVAL_MS = 15 * MINUTE_MS;
@@ -11,7 +12,7 @@ export function getReminderKind(
 	trip: Pick<Trip, "status" | "endAt">,
 	now: Date,
 ): "offer" | "change" | null {
-	if (!assignment.userActive || trip.status === "completed" || trip.status === "cancelled") return null;
+	if (!assignment.userActive || isClosedStatus(trip.status)) return null;
 	if (assignment.state === "offered") return hasReached(trip.endAt, now) ? null : "offer";
 	return assignment.acknowledgement === "pending" ? "change" : null;
 }

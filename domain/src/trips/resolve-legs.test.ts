@@ -177,3 +177,14 @@ test("a blank destination is not compared with the next origin", () => {
 		"legs.0.destination": "Enter an airport.",
 	});
 });
+
+test.each([
+	["ZZ99", "ZZ99"],
+	["KTEB", "TEB"],
+])("the zone chosen for an arrival at %s applies to the departure from %s", (destination, origin) => {
+	const legs = resolveValidLegs([
+		buildLegInput("KBOS", "2027-05-10T09:00", destination, "2027-05-10T11:00", { destinationTz: "America/Chicago" }),
+		buildLegInput(origin, "2027-05-11T09:00", "KBOS", "2027-05-11T13:00"),
+	]);
+	expect(legs[1]).toMatchObject({ originTz: "America/Chicago", departAt: "2027-05-11T14:00:00.000Z" });
+});

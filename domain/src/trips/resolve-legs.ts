@@ -45,11 +45,12 @@ export function resolveLegs(
 ): LegResolution {
 	const legs: ResolvedLeg[] = [];
 	const fields: FieldErrors = {};
+	const chosenTimeZones = collectChosenTimeZones(legInputs, findAirport);
 	let previousArrival: Endpoint | undefined;
 
 	for (const [index, legInput] of legInputs.entries()) {
-		const departure = resolveEndpoint(legInput, DEPARTURE_KEYS, findAirport);
-		const arrival = resolveEndpoint(legInput, ARRIVAL_KEYS, findAirport);
+		const departure = resolveEndpoint(legInput, DEPARTURE_KEYS, findAirport, chosenTimeZones);
+		const arrival = resolveEndpoint(legInput, ARRIVAL_KEYS, findAirport, chosenTimeZones);
 		const errors: LegErrors = {
 			...(checkConnections && previousArrival && checkConnection(previousArrival, departure, index)),
 			...departure.errors,
@@ -108,7 +109,25 @@ export function computeTripSpan(
 	return { startAt, endAt, startDate, endDate };
 }
 
-function resolveEndpoint(legInput: LegInput, keys: EndpointKeys, findAirport: FindAirport): Endpoint {
+/** Maps each canonical airport code to the zone that a leg gives for it, which also applies where a leg gives none. */
+function collectChosenTimeZones(legInputs: readonly LegInput[], findAirport: FindAirport): Map<string, string> {
+	const timeZonesByCode = new Map<string, string>();
+	for (const legInput of legInputs) {
+		for (const keys of [DEPARTURE_KEYS, ARRIVAL_KEYS]) {
+			const code = legInput[keys.code];
+			const timeZone = legInput[keys.timeZone];
+			if (timeZone) timeZonesByCode.set(findAirport(code)?.icao ?? code, timeZone);
+		}
+	}
+	return timeZonesByCode;
+}
+
+function resolveEndpoint(
+	legInput: LegInput,
+	keys: EndpointKeys,
+	findAirport: FindAirport,
+	chosenTimeZones: Map<string, string>,
+): Endpoint {
 	const airport = findAirport(legInput[keys.code]);
 	const code = airport?.icao ?? legInput[keys.code];
 	const name = airport?.shortName ?? null;
@@ -121,7 +140,7 @@ function resolveEndpoint(legInput: LegInput, keys: EndpointKeys, findAirport: Fi
 
 	if (code === "") return rejectField(keys.code, MISSING_AIRPORT_MESSAGE);
 
-	const timeZone = legInput[keys.timeZone] ?? airport?.tz;
+	const timeZone = legInput[keys.timeZone] ?? chosenTimeZones.get(code) ?? airport?.tz;
 	if (!timeZone) {
 		return rejectField(keys.timeZone, `${code} is not in the airport list. Check the code, or choose its time zone.`);
 	}

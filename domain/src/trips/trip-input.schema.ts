@@ -1,7 +1,8 @@
 import { z } from "zod";
 import { MAX_AIRCRAFT_TYPE_LENGTH, registrationSchema } from "../aircraft/aircraft.schema";
 import { airportCodeSchema } from "../airports/airport.schema";
-import { createTextSchema, idSchema } from "../api/common.schema";
+import { createTextSchema, idSchema, instantSchema } from "../api/common.schema";
+import { toLocalDateTime } from "../time/local-time";
 import { localDateTimeSchema, timeZoneSchema } from "../time/time.schema";
 import { CREW_TYPES, crewTypeSchema } from "../users/user.schema";
 
@@ -42,11 +43,7 @@ export const tripInputSchema = z.object({
 		/** Required for a new registration. A known registration keeps its stored type. */
 		type: createTextSchema(MAX_AIRCRAFT_TYPE_LENGTH).optional(),
 	}),
-	legs: z
-		.array(legInputSchema)
-		.min(1, "Add at least one leg.")
-		.max(MAX_LEG_COUNT, `A trip has at most ${MAX_LEG_COUNT} legs.`)
-		.refine((legs) => hasNoDuplicates(legs.flatMap(({ id }) => id ?? [])), "List each leg once."),
+	legs: createLegListSchema(legInputSchema),
 	requirements: z
 		.array(requirementInputSchema)
 		.max(CREW_TYPES.length, "List each crew type once.")
@@ -58,6 +55,36 @@ export const tripInputSchema = z.object({
 	notes: createTextSchema(MAX_NOTES_LENGTH).nullish(),
 });
 export type TripInput = z.infer<typeof tripInputSchema>;
+
+const legInstantsSchema = z.object({
+	departAt: instantSchema,
+	arriveAt: instantSchema,
+	originTz: timeZoneSchema,
+	destinationTz: timeZoneSchema,
+});
+
+/** Also accepts legs as the API returns them, so that a client can read a trip, modify it and send it back. */
+export const tripUpdateInputSchema = tripInputSchema.extend({
+	legs: createLegListSchema(z.preprocess(addMissingLocalTimes, legInputSchema)),
+});
+
+function addMissingLocalTimes(leg: Partial<LegInput>): Partial<LegInput> {
+	const { data: instants } = legInstantsSchema.safeParse(leg);
+	if (!instants) return leg;
+	return {
+		departLocal: toLocalDateTime(instants.departAt, instants.originTz),
+		arriveLocal: toLocalDateTime(instants.arriveAt, instants.destinationTz),
+		...leg,
+	};
+}
+
+function createLegListSchema<LegSchema extends z.ZodType<LegInput>>(legSchema: LegSchema) {
+	return z
+		.array(legSchema)
+		.min(1, "Add at least one leg.")
+		.max(MAX_LEG_COUNT, `A trip has at most ${MAX_LEG_COUNT} legs.`)
+		.refine((legs) => hasNoDuplicates(legs.flatMap(({ id }) => id ?? [])), "List each leg once.");
+}
 
 function hasNoDuplicates(values: string[]): boolean {
 	return new Set(values).size === values.length;

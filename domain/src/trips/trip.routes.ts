@@ -11,8 +11,8 @@ import {
 } from "../api/common.schema";
 import type { RouteDefinition } from "../api/route-definition";
 import { auditEntrySchema } from "../audit/audit.schema";
-import { ROLES } from "../users/user.schema";
-import { tripInputSchema } from "./trip-input.schema";
+import { ROLES, STAFF_ROLES } from "../users/user.schema";
+import { tripInputSchema, tripUpdateInputSchema } from "./trip-input.schema";
 import { tripSchema, tripSnapshotSchema, tripStatusSchema, tripSummarySchema } from "./trip.schema";
 
 const tripHistoryEntrySchema = auditEntrySchema.extend({
@@ -74,7 +74,7 @@ export const tripRoutes = {
 		method: "GET",
 		path: "/trips/attention-count",
 		summary: "Count the trips that need attention",
-		access: ["admin", "developer"],
+		access: STAFF_ROLES,
 		response: z.object({ count: z.int() }),
 	},
 	reserveTripCode: {
@@ -96,7 +96,7 @@ export const tripRoutes = {
 		method: "GET",
 		path: "/trips/:id/history",
 		summary: "List a trip's edits, offers, responses and overrides, newest first",
-		access: ["admin", "developer"],
+		access: STAFF_ROLES,
 		params: idParamsSchema,
 		query: pageQuerySchema,
 		response: createPageSchema(tripHistoryEntrySchema),
@@ -119,7 +119,7 @@ export const tripRoutes = {
 		summary: "Update a trip, and publish a draft when `publish` is set",
 		access: ["admin"],
 		params: idParamsSchema,
-		body: tripInputSchema.extend({
+		body: tripUpdateInputSchema.extend({
 			version: versionSchema,
 			publish: z.boolean().default(false),
 			overrideOverlap: z.boolean().default(false),

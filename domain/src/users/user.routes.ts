@@ -13,6 +13,7 @@ import {
 	profileInputSchema,
 	ROLES,
 	roleSchema,
+	STAFF_ROLES,
 	userSchema,
 	userUpdateInputSchema,
 } from "./user.schema";
@@ -45,7 +46,7 @@ export const userRoutes = {
 		method: "GET",
 		path: "/users",
 		summary: "List users by name, without deleted accounts",
-		access: ["admin", "developer"],
+		access: STAFF_ROLES,
 		query: pageQuerySchema.extend({
 			q: searchTextSchema.optional(),
 			role: roleSchema.optional(),
@@ -66,7 +67,7 @@ export const userRoutes = {
 		method: "GET",
 		path: "/users/:id",
 		summary: "Get a user",
-		access: ["admin", "developer"],
+		access: STAFF_ROLES,
 		params: idParamsSchema,
 		response: userSchema,
 	},

@@ -5,6 +5,9 @@ export const ROLES = ["admin", "contractor", "developer"] as const;
 export const roleSchema = z.enum(ROLES, "Choose a role.");
 export type Role = z.infer<typeof roleSchema>;
 
+/** The roles that read every trip and every user. */
+export const STAFF_ROLES = ["admin", "developer"] as const;
+
 export const CREW_TYPES = ["pilot", "flight_attendant", "mechanic", "manager"] as const;
 export const crewTypeSchema = z.enum(CREW_TYPES, "Choose a crew type.");
 export type CrewType = z.infer<typeof crewTypeSchema>;

@@ -1,5 +1,6 @@
 import type { Aircraft } from "@crewlark/domain/aircraft/aircraft.schema";
 import type { AuditAction } from "@crewlark/domain/audit/audit.schema";
+import { STAFF_ROLES } from "@crewlark/domain/users/user.schema";
 import { writeAuditEntries } from "../audit/write-audit-entries";
 import type { Queryable } from "../database/database";
 import type { RouteRequest } from "../http/router";
@@ -33,7 +34,7 @@ export async function updateAircraft(
 	await publishEvents(transaction, [
 		{
 			event: { type: "aircraft.updated", data: { aircraftId: aircraft.id } },
-			audience: { roles: ["admin", "developer"], userIds: await listCrewIds(transaction, aircraft.id) },
+			audience: { roles: STAFF_ROLES, userIds: await listCrewIds(transaction, aircraft.id) },
 		},
 	]);
 	return { ...aircraft, type, active };

@@ -33,7 +33,7 @@ export const ASSIGNMENT_JSON = sql`(
 		'userActive', assignee.active,
 		'crewType', assignment.crew_type,
 		'state', assignment.state,
-		'declineReason', assignment.decline_reason,
+		'declineReason', case when (select app.get_caller_role() <> 'developer') then assignment.decline_reason end,
 		'respondedAt', app.format_instant(assignment.responded_at),
 		'createdAt', app.format_instant(assignment.created_at),
 		'acknowledgement', case

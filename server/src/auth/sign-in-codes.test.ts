@@ -154,6 +154,17 @@ test("eight requests in an hour all get the neutral message, and five codes are 
 	expect(server.mailbox.listMails(email)).toHaveLength(5);
 });
 
+test("requests made before an invitation do not count against the invitee", async () => {
+	const email = "early.invitee@example.com";
+	const admin = await server.createUser("admin");
+	for (let index = 0; index < 5; index++) await requestCode(email);
+	await waitForEmptyOutbox();
+	server.clock.advance(MINUTE_MS);
+	await admin.api.inviteUser({ body: { email, name: "Ana Reyes", role: "contractor", crewType: "pilot" } });
+	await server.mailbox.takeMail(email, /invitation/);
+	expect(await verifyCode(email, await receiveCode(email))).toHaveProperty("accessToken");
+});
+
 test("a limited address gets a code again after an hour", async () => {
 	const { email } = await server.createUser("contractor");
 	for (let index = 0; index < 5; index++) await receiveCode(email);

@@ -3,6 +3,7 @@ import { ApiError } from "@crewlark/domain/api/api-error";
 import { SIGN_IN_CODE_LENGTH } from "@crewlark/domain/auth/auth.schema";
 import { getLockoutMs, MAX_TRIES_PER_CODE, SIGN_IN_CODE_LIFETIME_MS } from "@crewlark/domain/auth/sign-in-rules";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@crewlark/domain/time/duration";
+import { sql } from "kysely";
 import type { ServerContext } from "../core/server-context";
 import type { Queryable } from "../database/database";
 import { wakeMailJobs } from "../mail/mail-outbox";
@@ -95,6 +96,20 @@ export function redeemSignInCode(context: ServerContext, email: string, code: st
 			.execute();
 		return null;
 	});
+}
+
+/** Stops counting the requests before `cutoff` against the hourly limit, unless `email` has been issued a code. */
+export async function discardUnansweredCodeRequests(
+	{ database, settings }: ServerContext,
+	email: string,
+	cutoff: Date,
+): Promise<void> {
+	await database.system
+		.updateTable("private.signInAttempts")
+		.set({ requestTimes: sql`array(select instant from unnest(request_times) as instant where instant >= ${cutoff})` })
+		.where("addressHash", "=", buildAddressHash(settings, email))
+		.where("userId", "is", null)
+		.execute();
 }
 
 export async function pruneSignInAttempts({ database, clock }: ServerContext): Promise<void> {

@@ -1,10 +1,15 @@
+import { userInfo } from "node:os";
 import { z } from "zod";
 
 const environmentSchema = z.object({
-	DATABASE_URL: z.string("is required").regex(/^postgres(ql)?:\/\//, "must be a postgres:// URL"),
+	DATABASE_URL: z
+		.string("is required")
+		.regex(/^postgres(ql)?:\/\//, "must be a postgres:// URL")
+		.transform(addDefaultDatabaseUser),
 	SMTP_URL: z
 		.string("is required")
-		.pipe(z.url({ protocol: /^smtps?$/, hostname: /./, error: "must be an smtp:// or smtps:// URL" })),
+		.pipe(z.url({ protocol: /^smtps?$/, hostname: /./, error: "must be an smtp:// or smtps:// URL" }))
+		.refine(hasValidPercentEncoding, "must have a percent-encoded user and password"),
 	MAIL_FROM: z
 		.string("is required")
 		.regex(/^([^<>\r\n]*<[^\s<>@]+@[^\s<>@]+>|[^\s<>@]+@[^\s<>@]+)$/, 'must be an address or "Name <address>"'),
@@ -51,4 +56,20 @@ function parseEnvironment<Output>(schema: z.ZodType<Output>, environment: NodeJS
 		throw new StartupError(result.error.issues.map((issue) => `${String(issue.path[0])} ${issue.message}`).join("; "));
 	}
 	return result.data;
+}
+
+/** Defaults to the operating system's user, as psql does. `pg` reads `USER` instead, which containers leave unset. */
+function addDefaultDatabaseUser(databaseUrl: string): string {
+	if (/@|[?&]user=/.test(databaseUrl)) return databaseUrl;
+	const query = new URLSearchParams({ user: process.env.PGUSER || userInfo().username });
+	return `${databaseUrl}${databaseUrl.includes("?") ? "&" : "?"}${query.toString()}`;
+}
+
+function hasValidPercentEncoding(url: string): boolean {
+	try {
+		decodeURIComponent(url);
+		return true;
+	} catch {
+		return false;
+	}
 }

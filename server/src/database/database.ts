@@ -17,6 +17,8 @@ const SYSTEM_POOL_SIZE = 8;
 const STATEMENT_TIMEOUT_MS = 30 * SECOND_MS;
 /** A new connection has no cached plans, and planning a list costs several times more than running it. */
 const IDLE_TIMEOUT_MS = HOUR_MS;
+/** With the operating system's default, a query to a lost host blocks its job for two hours. */
+const KEEP_ALIVE_DELAY_MS = 10 * SECOND_MS;
 
 type ConnectionLogger = Pick<FastifyBaseLogger, "warn">;
 
@@ -104,6 +106,7 @@ function createPool(databaseUrl: string, role: string, size: number, logger: Con
 		max: size,
 		types,
 		keepAlive: true,
+		keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
 		idleTimeoutMillis: IDLE_TIMEOUT_MS,
 		connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
 		statement_timeout: STATEMENT_TIMEOUT_MS,

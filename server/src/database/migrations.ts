@@ -14,6 +14,7 @@ const ROLES = [APP_ROLE, SYSTEM_ROLE];
 /** Creates missing roles, applies pending migrations and resolves to their names. Safe to run concurrently. */
 export function migrateDatabase(databaseUrl: string): Promise<string[]> {
 	return withOwnerConnection(databaseUrl, async (client) => {
+		await assertDatabaseSuitable(client);
 		await provisionRoles(client);
 		const migrations = await runner({
 			dbClient: client,
@@ -47,6 +48,18 @@ export function assertDatabaseMigrated(databaseUrl: string): Promise<void> {
 	});
 }
 
+async function assertDatabaseSuitable(client: pg.Client): Promise<void> {
+	const { rows } = await client.query<{ isUtf8: boolean; canCreate: boolean }>(`
+		select current_setting('server_encoding') = 'UTF8' as "isUtf8",
+			has_database_privilege(current_database(), 'create') and has_schema_privilege('public', 'create') as "canCreate"`);
+	if (!rows[0]?.isUtf8) {
+		throw new StartupError(
+			"The database at DATABASE_URL must be UTF-8. Create it with `createdb --template=template0 --encoding=UTF8`.",
+		);
+	}
+	if (!rows[0].canCreate) throw new StartupError("The user in DATABASE_URL must own the database.");
+}
+
 async function listAppliedMigrations(client: pg.Client): Promise<Set<string>> {
 	const { rowCount } = await client.query("select where to_regclass($1) is not null", [MIGRATIONS_TABLE]);
 	if (!rowCount) return new Set();
@@ -74,8 +87,9 @@ export async function provisionRoles(client: pg.Client): Promise<void> {
 		}
 	} catch (error) {
 		if (!isInsufficientPrivilege(error)) throw error;
-		throw new StartupError(`The user in DATABASE_URL needs CREATEROLE, or membership of ${ROLES.join(" and ")}.`, {
-			cause: error,
-		});
+		throw new StartupError(
+			`The user in DATABASE_URL needs CREATEROLE or, if the roles exist, a superuser's "grant ${ROLES.join(", ")} to ${client.user}".`,
+			{ cause: error },
+		);
 	}
 }

@@ -1,13 +1,7 @@
 import { STATUS_CODES } from "node:http";
 import type { Socket } from "node:net";
-import {
-	ApiError,
-	collectFieldErrors,
-	createForbiddenError,
-	createValidationError,
-} from "@crewlark/domain/api/api-error";
+import { ApiError, createForbiddenError } from "@crewlark/domain/api/api-error";
 import type { FastifyError, FastifyInstance, FastifyReply } from "fastify";
-import { ZodError } from "zod";
 import type { ServerContext } from "../core/server-context";
 import { isDatabaseUnavailable, isInsufficientPrivilege } from "../database/database-errors";
 import { recordError } from "../diagnostics/record-error";
@@ -23,7 +17,6 @@ export function createMalformedRequestError(): ApiError {
 /** Maps any thrown value to its response. An unexpected error is recorded and its details are not sent. */
 export function toApiError(context: ServerContext, error: unknown): ApiError {
 	if (error instanceof ApiError) return error;
-	if (error instanceof ZodError) return createValidationError(collectFieldErrors(error));
 	if (isDatabaseUnavailable(error)) {
 		return new ApiError("unavailable", "Crewlark is briefly unavailable. Try again in a moment.");
 	}

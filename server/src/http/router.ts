@@ -1,5 +1,6 @@
 import { type ApiRoutes, apiRoutes, type RouteName } from "@crewlark/domain/api/api";
 import { ApiError, createForbiddenError, errorResponseSchema } from "@crewlark/domain/api/api-error";
+import { parseInput } from "@crewlark/domain/api/parse-input";
 import {
 	getSuccessStatus,
 	type ParsedRouteInput,
@@ -28,8 +29,13 @@ export type RouteRequest<Name extends RouteName> = ParsedRouteInput<ApiRoutes[Na
 
 type Output<Name extends RouteName> = RouteOutput<ApiRoutes[Name]>;
 
+/** Makes a route that has `createsIfMissing` respond with 201. */
+export class CreatedResult<Value> {
+	constructor(readonly json: JsonText<Value>) {}
+}
+
 /** Null responds with 404. */
-type HandlerResult<Name extends RouteName> = Output<Name> | JsonText<Output<Name>> | null;
+type HandlerResult<Name extends RouteName> = Output<Name> | JsonText<Output<Name>> | CreatedResult<Output<Name>> | null;
 
 type RouteHandler<Name extends RouteName> = (
 	request: RouteRequest<Name>,
@@ -49,8 +55,11 @@ export interface Router {
 export function createRouter(app: FastifyInstance, context: ServerContext): Router {
 	app.decorateRequest("caller");
 	app.setValidatorCompiler<z.ZodType>(({ schema }) => (input: unknown) => {
-		const result = schema.safeParse(input ?? {});
-		return result.success ? { value: result.data } : { error: result.error };
+		try {
+			return { value: parseInput(schema, input ?? {}) };
+		} catch (error) {
+			return { error: error as ApiError };
+		}
 	});
 	// Responses are checked against their schemas in tests, not on every request.
 	app.setSerializerCompiler(() => (body: unknown) => (body instanceof JsonText ? body.text : JSON.stringify(body)));
@@ -93,6 +102,7 @@ export function createRouter(app: FastifyInstance, context: ServerContext): Rout
 					if (result === null) throw new ApiError("not_found", "This doesn’t exist or is not available to you.");
 					// A phone's HTTP cache would otherwise keep one user's data on disk after they sign out.
 					void reply.header("cache-control", "no-store");
+					if (result instanceof CreatedResult) return reply.code(201).send(result.json);
 					return reply.code(getSuccessStatus(route)).send(route.response ? result : undefined);
 				},
 			});
@@ -108,6 +118,10 @@ function buildRouteSchema(name: RouteName, route: RouteDefinition): FastifySchem
 		...(route.params && { params: route.params }),
 		...(route.query && { querystring: route.query }),
 		...(route.body && { body: route.body }),
-		response: { [getSuccessStatus(route)]: route.response ?? z.null(), default: errorResponseSchema },
+		response: {
+			[getSuccessStatus(route)]: route.response ?? z.null(),
+			...(route.createsIfMissing && { 201: route.response }),
+			default: errorResponseSchema,
+		},
 	};
 }

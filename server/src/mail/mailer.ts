@@ -2,6 +2,10 @@ import { createTransport } from "nodemailer";
 import type { Settings } from "../core/settings";
 
 const LOOPBACK_HOST_PATTERN = /^(localhost|127(\.\d+){3}|::1)$/i;
+/** The reply codes of a malformed or unavailable mailbox. */
+const MAILBOX_REPLY_CODES = new Set([501, 550, 551, 553]);
+/** Enhanced status codes 5.3.x to 5.7.x: the mail system, routing, protocol, content or policy. */
+const SENDER_STATUS_PATTERN = /^\d{3}[ -]5\.[3-7]\./;
 
 export interface Mail {
 	to: string;
@@ -43,8 +47,15 @@ export function buildTransportOptions(smtpUrl: string, timeoutMs: number) {
 	};
 }
 
-/** True when the SMTP server permanently refused the recipient, so that a retry cannot succeed. */
+/**
+ * True when the SMTP server permanently refused the recipient, so that a retry cannot succeed.
+ * Servers also report a sender's quota or missing relay permission in reply to RCPT TO, and those are retried.
+ */
 export function isRecipientRejected(error: unknown): boolean {
-	const { command, responseCode = 0 } = error as { command?: string; responseCode?: number };
-	return command === "RCPT TO" && responseCode >= 500;
+	const {
+		command,
+		responseCode = 0,
+		response = "",
+	} = error as { command?: string; responseCode?: number; response?: string };
+	return command === "RCPT TO" && MAILBOX_REPLY_CODES.has(responseCode) && !SENDER_STATUS_PATTERN.test(response);
 }

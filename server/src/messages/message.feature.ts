@@ -1,6 +1,8 @@
 import { createForbiddenError } from "@crewlark/domain/api/api-error";
+import { parseInput } from "@crewlark/domain/api/parse-input";
 import { messageInputSchema } from "@crewlark/domain/messages/message.schema";
 import type { Feature } from "../core/feature";
+import { CreatedResult } from "../http/router";
 import { forwardMessageEvents } from "./message-events";
 import { buildMessageListQuery } from "./message.queries";
 import { sendMessage } from "./send-message";
@@ -23,10 +25,11 @@ export const registerMessages: Feature = ({ router, context }) => {
 	);
 
 	router.addRoute("findOrCreateThread", async ({ caller, body }) => {
-		const threadId = await database.runAsUser(caller.id, (transaction) =>
+		const { threadId, isCreated } = await database.runAsUser(caller.id, (transaction) =>
 			findOrCreateThread(transaction, caller, body.contractorId),
 		);
-		return database.readJsonAsUser(caller.id, buildThreadQuery(threadId));
+		const thread = await database.readJsonAsUser(caller.id, buildThreadQuery(threadId));
+		return thread && isCreated ? new CreatedResult(thread) : thread;
 	});
 
 	router.addRoute("markThreadRead", async ({ caller, params, body }) => {
@@ -43,7 +46,7 @@ export const registerMessages: Feature = ({ router, context }) => {
 
 	sockets.setFrameHandler("message.send", async ({ caller }, data) => {
 		if (caller.role === "developer") throw createForbiddenError();
-		const message = { ...messageInputSchema.parse(data), senderId: caller.id, sentAt: clock.now() };
+		const message = { ...parseInput(messageInputSchema, data), senderId: caller.id, sentAt: clock.now() };
 		await database.runAsUser(caller.id, (transaction) => sendMessage(transaction, message));
 	});
 

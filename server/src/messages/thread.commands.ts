@@ -7,12 +7,12 @@ import { publishEvents } from "../realtime/publish-events";
 import { getThreadAudience, publishMessageEvent } from "./message-events";
 import { IS_ACTIVE_CONTRACTOR } from "./thread.queries";
 
-/** Resolves to the thread's id. `requestedContractorId` defaults to the calling contractor. */
+/** `requestedContractorId` defaults to the calling contractor. */
 export async function findOrCreateThread(
 	transaction: Queryable,
 	caller: Caller,
 	requestedContractorId: string | undefined,
-): Promise<string> {
+): Promise<{ threadId: string; isCreated: boolean }> {
 	if (caller.role === "admin" && !requestedContractorId) {
 		throw createValidationError({ contractorId: "Choose a contractor." });
 	}
@@ -29,7 +29,7 @@ export async function findOrCreateThread(
 	if (createdThread) {
 		const event = { type: "thread.updated", data: { threadId: createdThread.id } } as const;
 		await publishEvents(transaction, [{ event, audience: getThreadAudience(contractorId) }]);
-		return createdThread.id;
+		return { threadId: createdThread.id, isCreated: true };
 	}
 
 	const thread = await transaction
@@ -38,7 +38,7 @@ export async function findOrCreateThread(
 		.where("contractorId", "=", contractorId)
 		.executeTakeFirst();
 	if (!thread) throw new ApiError("not_found", "Only an active contractor can be messaged.");
-	return thread.id;
+	return { threadId: thread.id, isCreated: false };
 }
 
 /** Messages after `messageId` stay unread. Repeating a read changes and publishes nothing. */

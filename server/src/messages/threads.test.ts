@@ -122,3 +122,9 @@ test("senderName is the current name of the sender, also of an inactive one", as
 	await server.database.query("update users set name = 'Former user', active = false where id = $1", [admin.id]);
 	expect(await listAllMessages(contractor, threadId)).toMatchObject([{ body: "Goodbye", senderName: "Former user" }]);
 });
+
+test("a new thread responds with 201 and an existing one with 200", async () => {
+	const contractor = await server.createUser("contractor");
+	expect(await contractor.sendRequest("POST", "/threads")).toMatchObject({ status: 201 });
+	expect(await contractor.sendRequest("POST", "/threads")).toMatchObject({ status: 200 });
+});

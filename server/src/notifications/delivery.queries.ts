@@ -47,10 +47,16 @@ export interface DeliveryUpdate {
 	failureCount?: number;
 }
 
-/** An offer that is being sent counts as known, because it can still arrive. */
+/** For a row of `private.deliveries as attempt`. A send that is in progress or has timed out can still arrive. */
+const MAY_HAVE_ARRIVED = sql`(attempt.state = 'sent' or attempt.leased_until is not null or attempt.failure_count > 0)`;
+
+const IS_KNOWN_CHANGE = sql`
+	notice.kind = 'change'
+	and (select bool_or(${MAY_HAVE_ARRIVED}) from private.deliveries as attempt where attempt.notice_id = notice.id)`;
+
 const WITHDRAWS_KNOWN_OFFER = sql`
 	notice.kind = 'offer_withdrawal'
-	and (select bool_or(offer.opened_at is not null or attempt.state = 'sent' or attempt.leased_until is not null)
+	and (select bool_or(offer.opened_at is not null or ${MAY_HAVE_ARRIVED})
 		from private.notice_records as offer join private.deliveries as attempt on attempt.notice_id = offer.id
 		where offer.assignment_id = notice.assignment_id and offer.kind = 'offer') is true
 	and notice.assignment_id = (
@@ -100,7 +106,8 @@ export async function lockDueGroups(
 						select json_build_object('status', status, 'startAt', app.format_instant(start_at), 'endAt', app.format_instant(end_at))
 						from trips where id = notice.trip_id),
 					'assignmentState', (select assignments.state from assignments where id = notice.assignment_id),
-					'withdrawsKnownOffer', ${WITHDRAWS_KNOWN_OFFER}
+					'withdrawsKnownOffer', ${WITHDRAWS_KNOWN_OFFER},
+					'isKnownChange', ${IS_KNOWN_CHANGE}
 				) order by job.notice_seq) as jobs
 			from private.deliveries as job join private.notice_records as notice on notice.id = job.notice_id
 			where ${isQueued} and job.user_id = due.user_id and job.subject_id = due.subject_id and not ${isLeased}

@@ -12,7 +12,7 @@ import {
 } from "@crewlark/test/support/notice-fixtures";
 import { setUpTestServer } from "@crewlark/test/support/set-up-test-server";
 import { sendTestMessage } from "@crewlark/test/support/test-messages";
-import { cancelTrip } from "@crewlark/test/support/trip-fixtures";
+import { cancelTrip, delayTrip } from "@crewlark/test/support/trip-fixtures";
 import { beforeAll, describe, expect, onTestFinished, test } from "vitest";
 import { mailSender } from "./mail-sender";
 
@@ -47,6 +47,17 @@ describe("with a gateway", () => {
 		const { pilot, trip } = await createOfferedPilot();
 		await pilot.api.openNotices({ body: { tripId: trip.id } });
 		expect(await listMailsAt(pilot, "2027-06-10T04:40Z")).toEqual([]);
+	});
+
+	test("the reversal of a delay that was pushed is mailed", async () => {
+		const { pilot, trip } = await createOfferedPilot();
+		await pilot.api.openNotices({ body: { tripId: trip.id } });
+		const delayedTrip = await delayTrip(admin, trip, 6);
+		await waitForDeliveries(server, pilot);
+		await delayTrip(admin, delayedTrip, -6);
+		expect(await listMailsAt(pilot, "2027-06-10T04:40Z")).toMatchObject([
+			{ text: expect.stringContaining("Leg 1 leaves 6 h earlier") },
+		]);
 	});
 
 	test("the 10 minutes of a held offer start at its release", async () => {

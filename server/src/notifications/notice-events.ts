@@ -1,4 +1,4 @@
-import type { Role } from "@crewlark/domain/users/user.schema";
+import { type Role, STAFF_ROLES } from "@crewlark/domain/users/user.schema";
 import type { Queryable } from "../database/database";
 import { type AddressedEvent, publishEvents } from "../realtime/publish-events";
 
@@ -16,7 +16,7 @@ export function publishNoticeUpdates(transaction: Queryable, notices: NoticeOwne
 		if (tripId && userRole === "contractor") {
 			eventsById.set(tripId, {
 				event: { type: "delivery.updated", data: { tripId } },
-				audience: { roles: ["admin", "developer"] },
+				audience: { roles: STAFF_ROLES },
 			});
 		}
 	}

@@ -10,13 +10,12 @@ export function markTripNoticesOpened(
 	return markNoticesOpened(transaction, sql`trip_id = (select id from trips where id = ${tripId})`, now);
 }
 
-/** Marks the caller's notices of a thread as opened: those of messages up to `lastReadSeq`, or all of them. */
+/** Marks the caller's notices of a thread's messages up to `lastReadSeq` as opened. */
 export function markThreadNoticesOpened(
 	transaction: Queryable,
-	{ threadId, lastReadSeq, now }: { threadId: string; lastReadSeq?: number; now: Date },
+	{ threadId, lastReadSeq, now }: { threadId: string; lastReadSeq: number; now: Date },
 ): Promise<void> {
-	const isRead =
-		lastReadSeq === undefined ? sql`true` : sql`(select seq from messages where id = message_id) <= ${lastReadSeq}`;
+	const isRead = sql`(select seq from messages where id = message_id) <= ${lastReadSeq}`;
 	return markNoticesOpened(transaction, sql`thread_id = ${threadId} and ${isRead}`, now);
 }
 

@@ -1,6 +1,7 @@
 import { ApiError } from "@crewlark/domain/api/api-error";
 import type { AssignmentDelivery } from "@crewlark/domain/notifications/delivery.schema";
 import { countMinutesUntilReminder, getReminderKind } from "@crewlark/domain/notifications/reminder-rules";
+import { STAFF_ROLES } from "@crewlark/domain/users/user.schema";
 import { sql } from "kysely";
 import { writeAuditEntries } from "../audit/write-audit-entries";
 import type { ServerContext } from "../core/server-context";
@@ -53,7 +54,7 @@ export function remindAssignment(
 		]);
 		// The audit entry is part of the trip's history.
 		await publishEvents(transaction, [
-			{ event: { type: "trip.updated", data: { tripId: trip.id } }, audience: { roles: ["admin", "developer"] } },
+			{ event: { type: "trip.updated", data: { tripId: trip.id } }, audience: { roles: STAFF_ROLES } },
 		]);
 		return findAssignmentDelivery(transaction, assignment);
 	});

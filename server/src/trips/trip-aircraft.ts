@@ -1,7 +1,9 @@
 import { checkAircraftChoice, newAircraftSchema } from "@crewlark/domain/aircraft/aircraft-rules";
 import { type Aircraft, toMatchKey } from "@crewlark/domain/aircraft/aircraft.schema";
+import { parseInput } from "@crewlark/domain/api/parse-input";
 import { assertAllowed } from "@crewlark/domain/trips/rule-violation";
 import type { TripInput } from "@crewlark/domain/trips/trip-input.schema";
+import { STAFF_ROLES } from "@crewlark/domain/users/user.schema";
 import { writeAuditEntries } from "../audit/write-audit-entries";
 import { publishEvents } from "../realtime/publish-events";
 import type { TripCommand } from "./trip-command";
@@ -30,7 +32,7 @@ async function insertAircraft(
 	{ transaction, actor, now }: Omit<TripCommand, "trip">,
 	input: TripInput["aircraft"],
 ): Promise<void> {
-	const { type } = newAircraftSchema.parse({ aircraft: input }).aircraft;
+	const { type } = parseInput(newAircraftSchema, { aircraft: input }).aircraft;
 	const inserted = await transaction
 		.insertInto("aircraft")
 		.values({ registration: input.registration, type })
@@ -45,7 +47,7 @@ async function insertAircraft(
 	await publishEvents(transaction, [
 		{
 			event: { type: "aircraft.updated", data: { aircraftId: inserted.id } },
-			audience: { roles: ["admin", "developer"] },
+			audience: { roles: STAFF_ROLES },
 		},
 	]);
 }

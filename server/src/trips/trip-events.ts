@@ -1,11 +1,10 @@
 import type { Assignment } from "@crewlark/domain/assignments/assignment.schema";
 import { isClosedStatus } from "@crewlark/domain/trips/trip-status";
 import type { Trip } from "@crewlark/domain/trips/trip.schema";
+import { STAFF_ROLES } from "@crewlark/domain/users/user.schema";
 import { sql } from "kysely";
 import type { Queryable } from "../database/database";
 import { type AddressedEvent, publishEvents } from "../realtime/publish-events";
-
-const STAFF_ROLES = ["admin", "developer"] as const;
 
 /** The fields of a trip that decide, or appear in, the overlap warnings of other trips. */
 const OVERLAP_FIELDS = ["code", "startAt", "endAt", "startDate", "endDate"] as const;

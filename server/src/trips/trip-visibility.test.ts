@@ -101,6 +101,13 @@ describe("co-crew", () => {
 		expect(JSON.stringify(await readTrip(pilot, trip))).not.toMatch(/Medical|Leo/);
 	});
 
+	test("a developer reads a decline without its reason", async () => {
+		const trip = await createPublishedTrip(server, admin);
+		await declineOffer(pilot, await offerSeat(admin, trip, pilot), "Medical renewal");
+		const { assignments } = await readTrip(await server.createUser("developer"), trip);
+		expect(assignments).toMatchObject([{ state: "declined", declineReason: null }]);
+	});
+
 	test("someone who declined sees no crew", async () => {
 		const trip = await createCrewedTrip(server, admin, [pilot, otherPilot]);
 		await declineOffer(pilot, trip.assignments[0]);

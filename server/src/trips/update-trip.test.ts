@@ -170,3 +170,9 @@ describe("cancelling and completing", () => {
 		});
 	});
 });
+
+test("a trip that is sent back as it was read keeps its legs", async () => {
+	const trip = await createPublishedTrip(server, admin);
+	const { body } = await admin.sendRequest("PUT", `/trips/${trip.id}`, { ...trip, notes: "Catering" });
+	expect(body).toMatchObject({ legs: trip.legs, notes: "Catering" });
+});

@@ -1,6 +1,7 @@
 import { DAY_MS } from "@crewlark/domain/time/duration";
 import { CREW_TYPE_LABELS, type Role, ROLE_LABELS } from "@crewlark/domain/users/user.schema";
 import { sql } from "kysely";
+import { discardUnansweredCodeRequests } from "../auth/sign-in-codes";
 import type { Queryable } from "../database/database";
 import { type MailJob, wakeMailJobs } from "../mail/mail-outbox";
 
@@ -19,8 +20,8 @@ export async function enqueueInvitation(transaction: Queryable, userId: string, 
 export const invitationMailJob: MailJob = {
 	kind: "invitation",
 	maxAgeMs: 7 * DAY_MS,
-	async composeMail({ database }, { recipientKey, senderId }) {
-		const invitee = await database.system
+	async composeMail(context, { recipientKey, senderId, createdAt }) {
+		const invitee = await context.database.system
 			.selectFrom("users")
 			.innerJoin("users as sender", (join) => join.on("sender.id", "=", senderId))
 			.select(["users.email", "users.name", "users.role", "users.crewType", "sender.name as senderName"])
@@ -28,6 +29,9 @@ export const invitationMailJob: MailJob = {
 			.where("users.active", "=", true)
 			.executeTakeFirst();
 		if (!invitee?.email) return null;
+
+		// The invitee may have tried to sign in before they were invited, or before their address was corrected.
+		await discardUnansweredCodeRequests(context, invitee.email, createdAt);
 
 		const { email, name, role, crewType, senderName } = invitee;
 		const position = (crewType ? CREW_TYPE_LABELS[crewType] : ROLE_LABELS[role]).toLowerCase();

@@ -1,7 +1,9 @@
 import { setUpTestServer } from "@crewlark/test/support/set-up-test-server";
 import { signInByMail } from "@crewlark/test/support/sign-in";
 import { createPublishedTrip, offerSeat } from "@crewlark/test/support/trip-fixtures";
+import { waitUntil } from "@crewlark/test/support/wait-until";
 import { expect, test } from "vitest";
+import { requestSignInCode } from "../auth/sign-in-codes";
 import { provisionAdmin } from "./provision-admin";
 
 const server = setUpTestServer({ limits: { codesPerAddressPerHour: 1 } });
@@ -21,6 +23,16 @@ test("an admin at the limit of sign-in codes can sign in again", async () => {
 	await signInByMail(server, email);
 	await provisionAddress(email);
 	expect(await signInByMail(server, email)).toHaveProperty("accessToken");
+});
+
+test("an address that reached the limit before it had an account can sign in", async () => {
+	await requestSignInCode(server.getContext(), "first.admin@example.com");
+	await waitUntil(
+		async () => (await server.database.query("select from private.mail_outbox")).length === 0,
+		"an empty outbox",
+	);
+	await provisionAddress("first.admin@example.com");
+	expect(await signInByMail(server, "first.admin@example.com")).toHaveProperty("accessToken");
 });
 
 test("a contractor with an open assignment is refused and keeps their role", async () => {

@@ -25,6 +25,12 @@ export function provisionAdmin(
 		}
 
 		await transaction.deleteFrom("private.signInAttempts").where("userId", "=", userId).execute();
+		// Requests made before the account existed have no user, and their address hash needs AUTH_SECRET.
+		await transaction
+			.updateTable("private.signInAttempts")
+			.set({ requestTimes: [], consecutiveFailureCount: 0, lockedUntil: null })
+			.where("userId", "is", null)
+			.execute();
 		await requestSessionCheck(transaction, userId);
 		await recordUserChange(transaction, { action: "user.admin_provisioned", actorId: null, userId, at: now });
 	});

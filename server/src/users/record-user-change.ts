@@ -1,11 +1,9 @@
 import type { AuditAction } from "@crewlark/domain/audit/audit.schema";
-import { type Role, ROLES } from "@crewlark/domain/users/user.schema";
+import { type Role, ROLES, STAFF_ROLES } from "@crewlark/domain/users/user.schema";
 import { publishUserTripEvents } from "../assignments/user-assignments";
 import { writeAuditEntries } from "../audit/write-audit-entries";
 import type { Queryable } from "../database/database";
 import { publishEvents } from "../realtime/publish-events";
-
-const STAFF_ROLES = ["admin", "developer"] as const;
 
 interface UserChange {
 	action: Extract<AuditAction, `user.${string}`>;
