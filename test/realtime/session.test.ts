@@ -15,11 +15,6 @@ async function launchConnectedApp(role = "admin") {
 	return { user, app };
 }
 
-async function signInByCode(app, { email }) {
-	await app.manager.publicApi.requestCode({ body: { email } });
-	await app.manager.signIn(email, await server.mailbox.takeSignInCode(email));
-}
-
 test("five calls and the socket that get 401 together share one refresh", async () => {
 	const { app } = await launchConnectedApp();
 	server.clock.advance(16 * MINUTE_MS);
@@ -78,7 +73,7 @@ test("a response that arrives after sign-out reaches neither storage nor the nex
 	const { queryClient, api } = app.getSession();
 	app.interceptNextResponse("listTrips", async () => {
 		await app.manager.signOut();
-		await signInByCode(app, contractor);
+		await app.signInByCode(contractor);
 	});
 	queryClient.setQueryData(queryKeys.tripLists, await api.listTrips({ query: {} }));
 

@@ -72,6 +72,10 @@ export async function launchHeadlessApp(
 		getSession,
 		isOffline: () => getSession().connectivity.getState().isOffline,
 		getStoredText: () => [...device.items].flat().join(),
+		async signInByCode({ email }: { email: string }) {
+			await manager.publicApi.requestCode({ body: { email } });
+			await manager.signIn(email, await server.mailbox.takeSignInCode(email));
+		},
 		waitForSocket: () => waitUntil(() => getSession().realtime.isConnected(), "a connected socket"),
 		/** Runs `hook` after the server answers the next `routeName` request and before the app sees the response. */
 		interceptNextResponse: (routeName: string, hook: () => Promise<void>) => responseHooks.set(routeName, hook),

@@ -6,7 +6,7 @@ export type TcpProxy = Awaited<ReturnType<typeof startTcpProxy>>;
 /** Forwards a free loopback port to the loopback server at `targetUrl`, and simulates network faults. */
 export async function startTcpProxy(targetUrl: string) {
 	const sockets = new Set<net.Socket>();
-	let mode: "forward" | "refuse" | "dropAll" | "dropResponses" = "forward";
+	let mode: "forward" | "refuse" | "dropAll" | "dropResponses" | "refuseWebSockets" = "forward";
 
 	const server = net.createServer({ noDelay: true }, (client) => {
 		if (mode === "refuse") return client.destroy();
@@ -17,7 +17,9 @@ export async function startTcpProxy(targetUrl: string) {
 		]) {
 			sockets.add(source);
 			source.on("data", (chunk) => {
-				if (mode === "forward" || (mode === "dropResponses" && source === client)) destination.write(chunk);
+				if (mode === "refuseWebSockets" && /^upgrade: websocket/im.test(chunk.toString())) return client.destroy();
+				const isDropped = mode === "dropAll" || (mode === "dropResponses" && source === upstream);
+				if (!isDropped) destination.write(chunk);
 			});
 			source.on("error", () => destination.destroy());
 			source.on("close", () => {
@@ -32,10 +34,13 @@ export async function startTcpProxy(targetUrl: string) {
 	return {
 		url: `http://127.0.0.1:${server.address().port}`,
 		closeConnections,
-		/** `refuse` closes every connection. `dropAll` and `dropResponses` leave them open and discard data. */
+		/**
+		 * `refuse` closes every connection, and `refuseWebSockets` every one that asks for an upgrade. `dropAll` and
+		 * `dropResponses` leave them open and discard data.
+		 */
 		setMode(nextMode: typeof mode) {
 			// A stream from which data was discarded cannot be resumed.
-			if (nextMode === "refuse" || mode !== "forward") closeConnections();
+			if (nextMode === "refuse" || nextMode === "refuseWebSockets" || mode !== "forward") closeConnections();
 			mode = nextMode;
 		},
 		close() {

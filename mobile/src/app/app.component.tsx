@@ -64,6 +64,6 @@ function SessionSwitch() {
 	}, [isReady]);
 
 	if (!isReady) return null;
-	if (state.status === "signedOut") return <SignInScene wasSessionRejected={state.wasRejected} />;
+	if (state.status === "signedOut") return <SignInScene sessionEnd={state.sessionEnd} />;
 	return <SignedInApp key={state.session.user.role} session={state.session} />;
 }

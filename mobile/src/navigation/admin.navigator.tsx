@@ -12,7 +12,7 @@ import { TripHistoryScene } from "../scenes/trips/trip-history.component";
 import { TripsScene } from "../scenes/trips/trips.component";
 import { UserDetailScene } from "../scenes/users/user-detail.component";
 import { UsersScene } from "../scenes/users/users.component";
-import { useUnreadMessageCount } from "../store/messages/unread-count.hooks";
+import { useMessagesBadgeCount } from "../store/messages/badge-count.hooks";
 import { useDeletionRequestCount } from "../store/users/deletion-request-count.hooks";
 import { Stack, StackNavigator, Tab, TabNavigator } from "./navigators";
 
@@ -34,13 +34,13 @@ export function AdminNavigator() {
 }
 
 function AdminTabs() {
-	const unreadMessageCount = useUnreadMessageCount();
+	const messagesBadgeCount = useMessagesBadgeCount();
 	const deletionRequestCount = useDeletionRequestCount();
 	return (
 		<TabNavigator>
 			<Tab.Screen name="Trips" component={TripsScene} />
 			<Tab.Screen name="Calendar" component={CalendarScene} />
-			<Tab.Screen name="Messages" component={ThreadsScene} options={{ tabBarBadge: unreadMessageCount }} />
+			<Tab.Screen name="Messages" component={ThreadsScene} options={{ tabBarBadge: messagesBadgeCount }} />
 			<Tab.Screen name="Users" component={UsersScene} options={{ tabBarBadge: deletionRequestCount }} />
 			<Tab.Screen name="Settings" component={SettingsScene} />
 		</TabNavigator>

@@ -9,7 +9,7 @@ import { NotificationSettingsScene } from "../scenes/notifications/notification-
 import { SettingsScene } from "../scenes/settings/settings.component";
 import { TripDetailScene } from "../scenes/trips/trip-detail.component";
 import { usePendingOfferCount } from "../store/trips/pending-offer-count.hooks";
-import { useUnreadMessageCount } from "../store/messages/unread-count.hooks";
+import { useMessagesBadgeCount } from "../store/messages/badge-count.hooks";
 import { Stack, StackNavigator, Tab, TabNavigator } from "./navigators";
 
 export function ContractorNavigator() {
@@ -28,12 +28,12 @@ export function ContractorNavigator() {
 
 function ContractorTabs() {
 	const pendingOfferCount = usePendingOfferCount();
-	const unreadMessageCount = useUnreadMessageCount();
+	const messagesBadgeCount = useMessagesBadgeCount();
 	return (
 		<TabNavigator>
 			<Tab.Screen name="MyTrips" component={MyTripsScene} options={{ tabBarBadge: pendingOfferCount }} />
 			<Tab.Screen name="Calendar" component={CalendarScene} />
-			<Tab.Screen name="Messages" component={OwnThreadScene} options={{ tabBarBadge: unreadMessageCount }} />
+			<Tab.Screen name="Messages" component={OwnThreadScene} options={{ tabBarBadge: messagesBadgeCount }} />
 			<Tab.Screen name="Settings" component={SettingsScene} />
 		</TabNavigator>
 	);

@@ -11,3 +11,8 @@ export class NetworkError extends Error {
 		super("Crewlark can’t be reached. Check your connection and try again.");
 	}
 }
+
+/** A command got no response, and whether the server applied it could not be checked. */
+export class UnconfirmedCommandError extends NetworkError {
+	override readonly message = "Crewlark didn’t answer, so this may or may not have gone through.";
+}

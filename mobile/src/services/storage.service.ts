@@ -12,3 +12,14 @@ export interface SecureStorage {
 	writeValue(value: string): Promise<void>;
 	deleteValue(): Promise<void>;
 }
+
+export class SessionStorageError extends Error {
+	override readonly name = "SessionStorageError";
+
+	constructor(options: ErrorOptions) {
+		super(
+			"Your sign-in couldn’t be saved on this device. Free some storage or restart it, then ask for a new code.",
+			options,
+		);
+	}
+}

@@ -4,21 +4,23 @@ import { View } from "react-native";
 import { useStore } from "zustand";
 import { SPACING } from "../../model/metrics.model";
 import { useClock } from "../../store/clock.hooks";
-import { useIsOffline, useSession } from "../../store/session/session.hooks";
+import { useIsOffline, useIsSocketBlocked, useSession } from "../../store/session/session.hooks";
 import { Icon } from "../icon.component";
 import { Text } from "../text.component";
 import { createThemedStyles } from "../theme.hooks";
 
 export function OfflineBanner() {
 	const styles = useStyles();
-	if (!useIsOffline()) return null;
+	const isOffline = useIsOffline();
+	const isSocketBlocked = useIsSocketBlocked();
+	if (!isOffline && !isSocketBlocked) return null;
 	return (
 		<View role="status" aria-live="polite" style={styles.banner}>
 			<Icon name="cloud-offline-outline" size={18} color="warning" />
 			<Text variant="secondary" weight="semibold" color="warning" align="center">
-				Offline — showing saved data
+				{isOffline ? "Offline — showing saved data" : "No live connection — updates are delayed"}
 			</Text>
-			<SavedTime />
+			{isOffline && <SavedTime />}
 		</View>
 	);
 }

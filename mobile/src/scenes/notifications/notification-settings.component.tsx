@@ -5,6 +5,7 @@ import { QueryView } from "../../components/states/query-view.component";
 import { showToast } from "../../components/toast.component";
 import { NotificationSettingsLayout } from "../../layouts/notifications/notification-settings";
 import type { StackSceneProps } from "../../model/routes.model";
+import { UnconfirmedCommandError } from "../../services/api.service";
 import { getErrorMessage } from "../../store/error-message";
 import { useEditablePrefs } from "../../store/notifications/notification-prefs.hooks";
 
@@ -12,9 +13,11 @@ export function NotificationSettingsScene({ navigation }: StackSceneProps<"Notif
 	const { query, savePrefs } = useEditablePrefs();
 
 	function handleChange(update: NotificationPrefsUpdate): void {
-		savePrefs(update).catch((error: unknown) =>
-			showToast({ title: "That change wasn’t saved", body: getErrorMessage(error), tone: "danger" }),
-		);
+		savePrefs(update).catch((error: unknown) => {
+			const title =
+				error instanceof UnconfirmedCommandError ? "That change wasn’t confirmed" : "That change wasn’t saved";
+			showToast({ title, body: getErrorMessage(error), tone: "danger" });
+		});
 	}
 
 	return (

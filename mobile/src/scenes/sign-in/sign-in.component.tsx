@@ -3,9 +3,10 @@ import { useBackHandler } from "../../components/back-handler.hooks";
 import { SignInLayout } from "../../layouts/sign-in/sign-in";
 import { CodeForm } from "../../layouts/sign-in/sign-in/extra/code-form.component";
 import { EmailForm } from "../../layouts/sign-in/sign-in/extra/email-form.component";
+import type { SessionEnd } from "../../model/session-end.model";
 import { useSessionManager } from "../../store/session/session.hooks";
 
-export function SignInScene({ wasSessionRejected }: { wasSessionRejected: boolean }) {
+export function SignInScene({ sessionEnd }: { sessionEnd: SessionEnd }) {
 	const sessionManager = useSessionManager();
 	const [{ email, step }, setProgress] = useState<{ email: string; step: "email" | "code" }>({
 		email: "",
@@ -22,7 +23,7 @@ export function SignInScene({ wasSessionRejected }: { wasSessionRejected: boolea
 	return (
 		<SignInLayout>
 			{step === "email" ? (
-				<EmailForm initialEmail={email} wasSessionRejected={wasSessionRejected} onSubmit={requestCode} />
+				<EmailForm initialEmail={email} sessionEnd={sessionEnd} onSubmit={requestCode} />
 			) : (
 				<CodeForm
 					email={email}

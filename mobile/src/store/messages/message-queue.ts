@@ -9,7 +9,7 @@ import { sendMessageFrame } from "./send-message-frame";
 export const MAX_QUEUE_LENGTH = 200;
 export const MIN_RETRY_DELAY_MS = SECOND_MS;
 const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
-const STORAGE_KEY = "messageQueue";
+export const QUEUE_STORAGE_KEY = "messageQueue";
 const TRANSIENT_ERROR_CODES: ErrorCode[] = ["unavailable", "rate_limited", "internal", "unauthorized"];
 
 export class QueueFullError extends Error {
@@ -117,7 +117,7 @@ export class MessageQueue {
 
 	/** A failed read is repeated by the next call, so that no write replaces messages that were never restored. */
 	private restoreMessages(): Promise<void> {
-		this.restoration ??= this.session.storage.getItem(STORAGE_KEY).then(
+		this.restoration ??= this.session.storage.getItem(QUEUE_STORAGE_KEY).then(
 			(json) => this.store.setState(JSON.parse(json ?? "[]") as QueuedMessage[], true),
 			(error: unknown) => {
 				this.restoration = undefined;
@@ -135,7 +135,7 @@ export class MessageQueue {
 	/** Updates `store` immediately. Writes run in call order. */
 	private saveMessages(messages: QueuedMessage[]): Promise<void> {
 		this.store.setState(messages, true);
-		const write = this.lastWrite.then(() => this.session.storage.setItem(STORAGE_KEY, JSON.stringify(messages)));
+		const write = this.lastWrite.then(() => this.session.storage.setItem(QUEUE_STORAGE_KEY, JSON.stringify(messages)));
 		this.lastWrite = write.catch(() => undefined);
 		return write;
 	}

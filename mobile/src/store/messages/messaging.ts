@@ -28,9 +28,11 @@ export class Messaging {
 			this.cache.applyFrame(frame);
 			if (frame.type === "ready") void this.queue.sendPendingMessages();
 		});
+		const unsubscribeFromCache = this.cache.store.subscribe(() => this.removeStoredRefusals());
 		void this.queue.sendPendingMessages();
 		return () => {
 			unsubscribe();
+			unsubscribeFromCache();
 			this.queue.cancelRetry();
 		};
 	}
@@ -43,5 +45,14 @@ export class Messaging {
 
 	isThreadOpen(threadId: string): boolean {
 		return [...this.openThreads].some((entry) => entry.threadId === threadId);
+	}
+
+	/** A message whose receipt was lost before the session ended is marked as refused although the server has it. */
+	private removeStoredRefusals(): void {
+		const histories = Object.values(this.cache.store.getState());
+		for (const { id, refusalReason } of this.queue.store.getState()) {
+			const isStored = histories.some(({ messages }) => messages.some((message) => message.id === id));
+			if (refusalReason !== null && isStored) this.queue.removeMessage(id);
+		}
 	}
 }

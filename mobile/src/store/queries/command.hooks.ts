@@ -1,6 +1,6 @@
 import type { Api } from "@crewlark/domain/api/api";
 import { type QueryKey, useMutation, type UseMutationResult } from "@tanstack/react-query";
-import { NetworkError } from "../../services/api.service";
+import { NetworkError, UnconfirmedCommandError } from "../../services/api.service";
 import { useSession } from "../session/session.hooks";
 
 interface CommandOptions<Input, Result> {
@@ -29,7 +29,10 @@ export function useCommand<Input = void, Result = unknown>({
 				return await sendCommand(api, input);
 			} catch (error) {
 				if (!(error instanceof NetworkError)) throw error;
-				const appliedResult = await findAppliedResult?.(api, input);
+				if (!findAppliedResult) throw new UnconfirmedCommandError();
+				const appliedResult = await findAppliedResult(api, input).catch((readError: unknown) => {
+					throw readError instanceof NetworkError ? new UnconfirmedCommandError() : readError;
+				});
 				if (appliedResult === undefined) throw error;
 				return appliedResult;
 			}

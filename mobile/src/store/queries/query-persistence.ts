@@ -26,14 +26,14 @@ interface PersistenceOptions {
 	signal: AbortSignal;
 }
 
-/** Restores the user's saved cache, then saves every change until `signal` is aborted. */
+/** Restores the user's saved cache, then saves every change until `signal` is aborted. `saveQueries` skips the delay. */
 export async function persistQueries({
 	user,
 	queryClient,
 	connectivity,
 	storage,
 	signal,
-}: PersistenceOptions): Promise<void> {
+}: PersistenceOptions): Promise<{ saveQueries: () => void }> {
 	const persister = createAsyncStoragePersister({
 		storage,
 		key: "queries",
@@ -74,4 +74,11 @@ export async function persistQueries({
 		unsubscribe();
 		scheduleSave.cancel();
 	});
+
+	return {
+		saveQueries() {
+			scheduleSave();
+			scheduleSave.flush();
+		},
+	};
 }

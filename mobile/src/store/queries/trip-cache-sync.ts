@@ -6,8 +6,14 @@ import type { User } from "@crewlark/domain/users/user.schema";
 import type { QueryClient } from "@tanstack/react-query";
 import { hasErrorCode } from "../../model/error.model";
 import { isTripDetailKey, queryKeys } from "./query-keys";
+import { isTemporaryServerError, RETRY_DELAY_MS } from "./query-retry";
 
 export const MAX_SAVED_UPCOMING_TRIPS = 300;
+
+/** A page must load within the request timeout on a slow network, because a timeout restarts the connection. */
+export const SYNC_PAGE_SIZE = 50;
+
+const FULL_SYNC_FRAME_TYPES: ServerFrame["type"][] = ["ready", "aircraft.updated", "profile.updated"];
 
 /** Lets the visible screens refetch first, and merges a burst of events. */
 const SYNC_DELAY_MS = 200;
@@ -19,40 +25,52 @@ interface TripCacheSyncOptions {
 	signal: AbortSignal;
 }
 
+export interface TripCacheSync {
+	handleFrame: (frame: ServerFrame) => void;
+	requestFullSync: () => void;
+}
+
 /**
- * Returns a frame listener that keeps the details of upcoming trips cached for offline use, whether or not a
- * screen shows them, and removes a trip that the user can no longer read from every cached list.
+ * Keeps the details of upcoming trips cached for offline use, whether or not a screen shows them, and removes a
+ * trip that the user can no longer read from every cached list.
  */
-export function createTripCacheSync({
-	user,
-	api,
-	queryClient,
-	signal,
-}: TripCacheSyncOptions): (frame: ServerFrame) => void {
+export function createTripCacheSync({ user, api, queryClient, signal }: TripCacheSyncOptions): TripCacheSync {
 	const changedTripIds = new Set<string>();
 	let isFullSyncRequested = false;
 	let isSyncScheduled = false;
 
 	async function syncUpcomingTrips(): Promise<void> {
-		const { items } = await api.listUpcomingTrips({ query: { limit: MAX_SAVED_UPCOMING_TRIPS } });
-		if (signal.aborted) return;
-		// A trip that changed during the request may be stale in its response.
-		for (const trip of items.filter(({ id }) => !changedTripIds.has(id))) {
-			queryClient.setQueryData(queryKeys.trip(trip.id), trip);
-		}
-		if (user.role !== "contractor") return;
-		// An open trip that is missing from the response has ended, or was withdrawn while the socket was closed.
-		for (const [, trip] of queryClient.getQueriesData<Trip>({
-			predicate: ({ queryKey }) => isTripDetailKey(queryKey),
-		})) {
-			if (trip && !isClosedStatus(trip.status) && !items.some(({ id }) => id === trip.id)) changedTripIds.add(trip.id);
+		const upcomingTripIds = new Set<string>();
+		let cursor: string | undefined;
+		do {
+			const { items, nextCursor } = await api.listUpcomingTrips({ query: { limit: SYNC_PAGE_SIZE, cursor } });
+			if (signal.aborted) return;
+			for (const trip of items) {
+				upcomingTripIds.add(trip.id);
+				// A trip that changed during the request may be stale in its response.
+				if (!changedTripIds.has(trip.id)) queryClient.setQueryData(queryKeys.trip(trip.id), trip);
+			}
+			cursor = nextCursor ?? undefined;
+		} while (cursor !== undefined && upcomingTripIds.size < MAX_SAVED_UPCOMING_TRIPS);
+
+		for (const { id, status } of listSavedTrips(queryClient)) {
+			if (!isClosedStatus(status) && !upcomingTripIds.has(id)) await evictTrip(id);
 		}
 	}
 
+	/** The saved copy of a trip that is no longer upcoming may have missed its cancellation or completion. */
+	async function evictTrip(id: string): Promise<void> {
+		// A contractor may also have lost access, and then the trip must leave the saved lists.
+		if (user.role === "contractor") await syncTrip(id);
+		queryClient.removeQueries({ queryKey: queryKeys.trip(id), exact: true, type: "inactive" });
+	}
+
 	async function syncTrip(id: string): Promise<void> {
+		const queryKey = queryKeys.trip(id);
+		await queryClient.invalidateQueries({ queryKey, exact: true, type: "inactive", refetchType: "none" });
 		try {
 			// Sends no request when an open screen has already refetched the trip.
-			await queryClient.fetchQuery({ queryKey: queryKeys.trip(id), queryFn: () => api.getTrip({ params: { id } }) });
+			await queryClient.fetchQuery({ queryKey, queryFn: () => api.getTrip({ params: { id } }) });
 		} catch (error) {
 			if (!hasErrorCode(error, "not_found")) throw error;
 			for (const query of queryClient.getQueryCache().findAll({ queryKey: queryKeys.tripLists })) {
@@ -62,6 +80,7 @@ export function createTripCacheSync({
 	}
 
 	async function runSync(): Promise<void> {
+		let nextDelayMs = SYNC_DELAY_MS;
 		try {
 			if (isFullSyncRequested) {
 				isFullSyncRequested = false;
@@ -69,33 +88,43 @@ export function createTripCacheSync({
 			}
 			for (const id of [...changedTripIds]) {
 				changedTripIds.delete(id);
-				await queryClient.invalidateQueries({
-					queryKey: queryKeys.trip(id),
-					exact: true,
-					type: "inactive",
-					refetchType: "none",
-				});
 				await syncTrip(id);
 			}
-		} catch {
-			// The next `ready` frame requests a full sync.
+		} catch (error) {
 			changedTripIds.clear();
+			// After a network failure, the next `ready` frame requests the full sync.
+			if (isTemporaryServerError(error)) {
+				isFullSyncRequested = true;
+				nextDelayMs = RETRY_DELAY_MS;
+			}
 		}
 		isSyncScheduled = false;
-		scheduleSync();
+		scheduleSync(nextDelayMs);
 	}
 
-	function scheduleSync(): void {
+	function scheduleSync(delayMs = SYNC_DELAY_MS): void {
 		if (isSyncScheduled || signal.aborted || (!isFullSyncRequested && changedTripIds.size === 0)) return;
 		isSyncScheduled = true;
-		setTimeout(() => void runSync(), SYNC_DELAY_MS);
+		setTimeout(() => void runSync(), delayMs);
 	}
 
-	return (frame) => {
-		if (frame.type === "ready" || frame.type === "aircraft.updated") isFullSyncRequested = true;
-		if (frame.type === "trip.updated" || frame.type === "assignment.updated") changedTripIds.add(frame.data.tripId);
-		scheduleSync();
+	return {
+		handleFrame(frame) {
+			if (FULL_SYNC_FRAME_TYPES.includes(frame.type)) isFullSyncRequested = true;
+			if (frame.type === "trip.updated" || frame.type === "assignment.updated") changedTripIds.add(frame.data.tripId);
+			scheduleSync();
+		},
+		requestFullSync() {
+			isFullSyncRequested = true;
+			scheduleSync();
+		},
 	};
+}
+
+export function listSavedTrips(queryClient: QueryClient): Trip[] {
+	return queryClient
+		.getQueriesData<Trip>({ predicate: ({ queryKey }) => isTripDetailKey(queryKey) })
+		.flatMap(([, trip]) => trip ?? []);
 }
 
 /** Copies `data` without the array elements whose `id` is `itemId`, at any depth. */

@@ -83,3 +83,11 @@ test("sendFrame reports a frame that was not sent", () => {
 	server.closeConnections();
 	expect(client.sendFrame({ type: "ping", data: {} })).toBe(false);
 });
+
+test("checkConnection replaces a socket that was silent while the app was suspended", async () => {
+	const previousConnectionId = client.getConnectionId();
+	vi.setSystemTime(Date.now() + 10 * HEARTBEAT_INTERVAL_MS);
+	client.checkConnection();
+	await vi.advanceTimersByTimeAsync(0);
+	expect(client.getConnectionId()).toBeGreaterThan(previousConnectionId);
+});

@@ -18,6 +18,8 @@ interface RealtimeClientOptions {
 	openSocket: SocketConnector;
 	/** Called before each connection attempt. */
 	getAccessToken: () => Promise<string>;
+	/** Called when `getAccessToken` succeeded and the socket never became ready. The count restarts at `ready`. */
+	onHandshakeFailed?: (failureCount: number) => void;
 }
 
 /** Keeps one socket open: detects a dead one by heartbeat, and reconnects with exponential backoff and jitter. */
@@ -29,7 +31,9 @@ export class RealtimeClient {
 	private timer: ReturnType<typeof setTimeout> | undefined;
 	private attemptId = 0;
 	private failureCount = 0;
+	private handshakeFailureCount = 0;
 	private connectedAtMs = 0;
+	private lastFrameAtMs = 0;
 
 	constructor(private readonly options: RealtimeClientOptions) {}
 
@@ -46,6 +50,11 @@ export class RealtimeClient {
 		return this.status.getState() === "connected";
 	}
 
+	/** Differs for each connection. Null while the socket is not connected. */
+	getConnectionId(): number | null {
+		return this.isConnected() ? this.attemptId : null;
+	}
+
 	onFrame(listener: (frame: ServerFrame) => void): Unsubscribe {
 		this.listeners.add(listener);
 		return () => void this.listeners.delete(listener);
@@ -60,7 +69,9 @@ export class RealtimeClient {
 
 	/** Pings an open socket, or reconnects without waiting for the backoff. */
 	checkConnection(): void {
-		if (this.isConnected()) {
+		// Timers do not run while the app is suspended, so a socket can be overdue and still count as connected.
+		const isOverdue = Date.now() - this.lastFrameAtMs > HEARTBEAT_INTERVAL_MS + RESPONSE_TIMEOUT_MS;
+		if (this.isConnected() && !isOverdue) {
 			this.startResponseTimeout();
 			this.sendFrame({ type: "ping", data: {} });
 		} else if (this.status.getState() !== "stopped") {
@@ -92,7 +103,9 @@ export class RealtimeClient {
 	}
 
 	private handleFrame(frame: ServerFrame): void {
+		this.lastFrameAtMs = Date.now();
 		if (frame.type === "ready" && !this.isConnected()) {
+			this.handshakeFailureCount = 0;
 			this.connectedAtMs = Date.now();
 			this.status.setState("connected");
 		}
@@ -101,12 +114,17 @@ export class RealtimeClient {
 	}
 
 	private scheduleReconnect(): void {
+		const hasHandshakeFailed = this.socket !== undefined && !this.isConnected();
 		if (this.isConnected() && Date.now() - this.connectedAtMs >= STABLE_CONNECTION_MS) this.failureCount = 0;
 		this.closeSocket();
 		const maxDelayMs = Math.min(MIN_RECONNECT_DELAY_MS * 2 ** this.failureCount, MAX_RECONNECT_DELAY_MS);
 		this.failureCount += 1;
 		this.setTimer(() => void this.connect(), (maxDelayMs * (1 + Math.random())) / 2);
 		this.status.setState("waiting");
+		if (hasHandshakeFailed) {
+			this.handshakeFailureCount += 1;
+			this.options.onHandshakeFailed?.(this.handshakeFailureCount);
+		}
 	}
 
 	private closeSocket(): void {

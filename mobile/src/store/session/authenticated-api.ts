@@ -1,7 +1,7 @@
-import { type Api, type ApiRequest, createApi } from "@crewlark/domain/api/api";
+import { type Api, createApi } from "@crewlark/domain/api/api";
 import type { SessionTokens } from "@crewlark/domain/auth/auth.schema";
 import { hasErrorCode } from "../../model/error.model";
-import { type ApiTransport, NetworkError } from "../../services/api.service";
+import type { ApiTransport } from "../../services/api.service";
 
 export interface TokenSource {
 	getTokens: () => SessionTokens;
@@ -11,25 +11,9 @@ export interface TokenSource {
 }
 
 /** Adds the bearer token to each request. Concurrent 401 responses share one refresh and are retried once. */
-export function createAuthenticatedApi(
-	transport: ApiTransport,
-	tokenSource: TokenSource,
-	onReachability: (isReachable: boolean) => void,
-): Api {
+export function createAuthenticatedApi(sendRequest: ApiTransport, tokenSource: TokenSource): Api {
+	const publicApi = createApi((request) => sendRequest(request));
 	let runningRefresh: Promise<void> | undefined;
-
-	async function sendRequest(request: ApiRequest, accessToken?: string): Promise<unknown> {
-		try {
-			const response = await transport(request, accessToken);
-			onReachability(true);
-			return response;
-		} catch (error) {
-			onReachability(!(error instanceof NetworkError));
-			throw error;
-		}
-	}
-
-	const publicApi = createApi(sendRequest);
 
 	async function refreshTokens(): Promise<void> {
 		try {

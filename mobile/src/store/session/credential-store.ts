@@ -11,20 +11,23 @@ export interface Credentials {
 	pendingSignOuts: string[];
 }
 
+const NO_CREDENTIALS: Credentials = { session: null, pendingSignOuts: [] };
+
 export class CredentialStore {
-	private credentials: Credentials = { session: null, pendingSignOuts: [] };
+	private credentials: Credentials = NO_CREDENTIALS;
+	private isInstallMarkerMissing = true;
 	private writeQueue: Promise<unknown> = Promise.resolve();
 
 	constructor(private readonly services: Pick<AppServices, "storage" | "secureStorage">) {}
 
 	async loadCredentials(): Promise<Credentials> {
 		const { storage, secureStorage } = this.services;
-		if (await storage.getItem(INSTALL_MARKER_KEY)) {
+		this.isInstallMarkerMissing = !(await storage.getItem(INSTALL_MARKER_KEY));
+		if (this.isInstallMarkerMissing) {
+			await this.storeCredentials(NO_CREDENTIALS);
+		} else {
 			const json = await secureStorage.readValue();
 			if (json) this.credentials = JSON.parse(json) as Credentials;
-		} else {
-			await secureStorage.deleteValue();
-			await storage.setItem(INSTALL_MARKER_KEY, "true");
 		}
 		return this.credentials;
 	}
@@ -35,16 +38,38 @@ export class CredentialStore {
 
 	/** Updates run in call order. A change is visible to `getCredentials` only after it is stored. */
 	updateCredentials(getChanges: (credentials: Credentials) => Partial<Credentials>): Promise<void> {
-		const write = this.writeQueue.then(async () => {
-			const next = { ...this.credentials, ...getChanges(this.credentials) };
-			if (next.session || next.pendingSignOuts.length > 0) {
-				await this.services.secureStorage.writeValue(JSON.stringify(next));
-			} else {
-				await this.services.secureStorage.deleteValue();
-			}
-			this.credentials = next;
-		});
+		const write = this.writeQueue.then(() =>
+			this.storeCredentials({ ...this.credentials, ...getChanges(this.credentials) }),
+		);
 		this.writeQueue = write.catch(() => undefined);
 		return write;
+	}
+
+	/** Takes effect even when secure storage fails, so that a relaunch never restores a session that has ended. */
+	async removeSession({ isOpenOnServer }: { isOpenOnServer: boolean }): Promise<void> {
+		const omitSession = ({ session, pendingSignOuts }: Credentials): Credentials => ({
+			session: null,
+			pendingSignOuts: session && isOpenOnServer ? [...pendingSignOuts, session.tokens.refreshToken] : pendingSignOuts,
+		});
+		try {
+			await this.updateCredentials(omitSession);
+		} catch {
+			this.credentials = omitSession(this.credentials);
+			// Without the marker, the next launch discards whatever secure storage still holds.
+			this.isInstallMarkerMissing = true;
+			await this.services.storage.multiRemove([INSTALL_MARKER_KEY]);
+		}
+	}
+
+	private async storeCredentials(credentials: Credentials): Promise<void> {
+		const { storage, secureStorage } = this.services;
+		if (credentials.session || credentials.pendingSignOuts.length > 0) {
+			await secureStorage.writeValue(JSON.stringify(credentials));
+		} else {
+			await secureStorage.deleteValue();
+		}
+		if (this.isInstallMarkerMissing) await storage.setItem(INSTALL_MARKER_KEY, "true");
+		this.isInstallMarkerMissing = false;
+		this.credentials = credentials;
 	}
 }

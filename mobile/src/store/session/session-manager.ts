@@ -4,17 +4,19 @@ import { SECOND_MS } from "@crewlark/domain/time/duration";
 import type { User } from "@crewlark/domain/users/user.schema";
 import { createStore } from "zustand/vanilla";
 import { hasErrorCode } from "../../model/error.model";
+import type { SessionEnd } from "../../model/session-end.model";
 import type { AppServices } from "../../services/app-services";
+import { SessionStorageError } from "../../services/storage.service";
+import { refuseSavedMessages } from "../messages/unsent-messages";
 import { CredentialStore } from "./credential-store";
 import { createUserSession, type UserSession } from "./user-session";
-import { deleteUserData } from "./user-storage";
+import { deleteOtherUsersData, deleteUserData } from "./user-storage";
 
 const SIGN_OUT_RETRY_DELAY_MS = 10 * SECOND_MS;
 
 export type SessionState =
 	| { status: "restoring" }
-	/** `wasRejected`: the server ended the session. */
-	| { status: "signedOut"; wasRejected: boolean }
+	| { status: "signedOut"; sessionEnd: SessionEnd }
 	| { status: "signedIn"; session: UserSession };
 
 /** Owns the stored credentials and the lifetime of the current `UserSession`. */
@@ -36,7 +38,9 @@ export class SessionManager {
 		if (credentials?.session) {
 			await this.startSession(credentials.session.user, credentials.session.tokens);
 		} else {
-			this.store.setState({ status: "signedOut", wasRejected: false }, true);
+			// Also completes a cleanup that failed, or that the app's termination interrupted.
+			const unsentMessageCount = await this.deleteDataExceptUnsentMessages().catch(() => 0);
+			this.store.setState({ status: "signedOut", sessionEnd: { unsentMessageCount } }, true);
 		}
 		this.services.device.onNetworkChange(() => void this.sendPendingSignOuts());
 		void this.sendPendingSignOuts();
@@ -44,7 +48,11 @@ export class SessionManager {
 
 	async signIn(email: string, code: string): Promise<void> {
 		const { user, ...tokens } = await this.publicApi.verifyCode({ body: { email, code } });
-		await this.credentialStore.updateCredentials(() => ({ session: { user, tokens } }));
+		try {
+			await this.credentialStore.updateCredentials(() => ({ session: { user, tokens } }));
+		} catch (cause) {
+			throw new SessionStorageError({ cause });
+		}
 		await this.startSession(user, tokens);
 	}
 
@@ -71,7 +79,8 @@ export class SessionManager {
 				session && !signal.aborted ? { session: { ...session, ...changes } } : {},
 			);
 
-		await deleteUserData(this.services.storage, user.id);
+		// A failure must not block the launch: this session cannot read those keys, and the next one tries again.
+		await deleteOtherUsersData(this.services.storage, user.id).catch(() => undefined);
 		const session = await createUserSession({
 			services: this.services,
 			user,
@@ -100,14 +109,31 @@ export class SessionManager {
 
 	private async endSession({ wasRejected }: { wasRejected: boolean }): Promise<void> {
 		this.sessionController?.abort();
-		this.store.setState({ status: "signedOut", wasRejected }, true);
-		await Promise.all([
-			deleteUserData(this.services.storage),
-			this.credentialStore.updateCredentials(({ session, pendingSignOuts }) => ({
-				session: null,
-				pendingSignOuts: session && !wasRejected ? [...pendingSignOuts, session.tokens.refreshToken] : pendingSignOuts,
-			})),
+		this.store.setState({ status: "signedOut", sessionEnd: { wasRejected } }, true);
+		const [dataResult, credentialResult] = await Promise.allSettled([
+			// Before signing out, the user agreed to lose the unsent messages.
+			wasRejected ? this.deleteDataExceptUnsentMessages() : deleteUserData(this.services.storage).then(() => 0),
+			this.credentialStore.removeSession({ isOpenOnServer: !wasRejected }),
 		]);
+		const sessionEnd = {
+			wasRejected,
+			unsentMessageCount: dataResult.status === "fulfilled" ? dataResult.value : 0,
+			hasCleanupFailed: dataResult.status === "rejected" || credentialResult.status === "rejected",
+		};
+		if (this.store.getState().status === "signedOut") this.store.setState({ status: "signedOut", sessionEnd }, true);
+	}
+
+	/** Resolves to the count of the retained messages. */
+	private async deleteDataExceptUnsentMessages(): Promise<number> {
+		const { storage } = this.services;
+		let retainedKeys: string[] = [];
+		try {
+			const { keys, messageCount } = await refuseSavedMessages(storage);
+			retainedKeys = keys;
+			return messageCount;
+		} finally {
+			await deleteUserData(storage, (key) => retainedKeys.includes(key));
+		}
 	}
 
 	private async sendPendingSignOuts(): Promise<void> {

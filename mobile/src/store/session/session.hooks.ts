@@ -28,6 +28,10 @@ export function useIsOffline(): boolean {
 	return useStore(useSession().connectivity, (state) => state.isOffline);
 }
 
+export function useIsSocketBlocked(): boolean {
+	return useStore(useSession().connectivity, (state) => state.isSocketBlocked);
+}
+
 /** Calls `handleFrame` for each server frame while the component is mounted. */
 export function useServerFrames(handleFrame: (frame: ServerFrame) => void): void {
 	const { realtime } = useSession();

@@ -1,17 +1,25 @@
 import type { Api } from "@crewlark/domain/api/api";
+import { SECOND_MS } from "@crewlark/domain/time/duration";
 import type { User } from "@crewlark/domain/users/user.schema";
 import type { QueryClient } from "@tanstack/react-query";
-import { createStore, type StoreApi } from "zustand/vanilla";
+import type { StoreApi } from "zustand/vanilla";
 import type { AppServices } from "../../services/app-services";
 import { createQueryClient } from "../queries/query-client";
 import { getAffectedQueryKeys, queryKeys } from "../queries/query-keys";
 import { persistQueries } from "../queries/query-persistence";
 import { createQueryRefresher, type QueryRefresher } from "../queries/query-refresher";
+import { retryFailedRefetches } from "../queries/query-retry";
+import { createSyncTimeRecorder } from "../queries/sync-time";
 import { createTripCacheSync } from "../queries/trip-cache-sync";
 import { RealtimeClient } from "../realtime/realtime-client";
 import { createAuthenticatedApi, type TokenSource } from "./authenticated-api";
-import type { Connectivity } from "./connectivity";
+import { type Connectivity, createConnectivityStore, trackReachability } from "./connectivity";
 import { createUserStorage, type UserStorage } from "./user-storage";
+
+/** A single failed handshake can be a server restart. */
+const BLOCKED_HANDSHAKE_COUNT = 2;
+/** While requests are answered and no socket opens, everything is refetched at about this interval. */
+const FALLBACK_REFRESH_INTERVAL_MS = 30 * SECOND_MS;
 
 /** All state of one signed-in user. Nothing in it is shared with the next user of the device. */
 export interface UserSession {
@@ -42,16 +50,11 @@ export async function createUserSession({
 	signal,
 	onProfileLoaded,
 }: UserSessionOptions): Promise<UserSession> {
-	const connectivity = createStore<Connectivity>(() => ({ isOffline: false, syncedAtMs: null, clockOffsetMs: 0 }));
+	const connectivity = createConnectivityStore();
 	const storage = createUserStorage(services.storage, user.id, signal);
+	let lastFallbackRefreshAtMs = 0;
 
-	const api = createAuthenticatedApi(services.sendRequest, tokenSource, (isReachable) => {
-		connectivity.setState({ isOffline: !isReachable });
-		// The reconnect loop probes the server, and its `ready` frame refetches whatever failed.
-		if (!isReachable) realtime.dropConnection();
-	});
-
-	const realtime = new RealtimeClient({
+	const realtime: RealtimeClient = new RealtimeClient({
 		openSocket: services.openSocket,
 		// A rejected handshake exposes no status code, so an HTTP request first refreshes an expired token.
 		async getAccessToken() {
@@ -60,25 +63,46 @@ export async function createUserSession({
 			await onProfileLoaded(profile);
 			return tokenSource.getTokens().accessToken;
 		},
+		onHandshakeFailed(failureCount) {
+			connectivity.setState({ isSocketBlocked: failureCount >= BLOCKED_HANDSHAKE_COUNT });
+			if (Date.now() - lastFallbackRefreshAtMs >= FALLBACK_REFRESH_INTERVAL_MS) refreshWithoutSocket();
+		},
 	});
 
+	const api = createAuthenticatedApi(trackReachability(services.sendRequest, connectivity, realtime), tokenSource);
 	const queryClient = createQueryClient(() => realtime.isConnected());
 	const refreshQueries = createQueryRefresher(queryClient);
 	const session = { user, api, queryClient, refreshQueries, realtime, connectivity, storage, signal };
-	await persistQueries(session);
+	const { saveQueries } = await persistQueries(session);
 	if (signal.aborted) return session;
+
+	const tripCacheSync = createTripCacheSync(session);
+	const recordSyncTime = createSyncTimeRecorder(queryClient, connectivity);
+	retryFailedRefetches(queryClient, refreshQueries);
+
+	function refreshWithoutSocket(): void {
+		lastFallbackRefreshAtMs = Date.now();
+		refreshQueries([queryKeys.all]);
+		tripCacheSync.requestFullSync();
+		recordSyncTime();
+	}
 
 	const subscriptions = [
 		realtime.onFrame((frame) => {
-			if (frame.type === "ready")
-				connectivity.setState({ clockOffsetMs: Date.parse(frame.data.serverTime) - Date.now() });
-			connectivity.setState(({ clockOffsetMs }) => ({ syncedAtMs: Date.now() + clockOffsetMs }));
+			if (frame.type === "ready") {
+				const clockOffsetMs = Date.parse(frame.data.serverTime) - Date.now();
+				connectivity.setState({ isSocketBlocked: false, clockOffsetMs });
+			}
 			refreshQueries(getAffectedQueryKeys(frame));
+			tripCacheSync.handleFrame(frame);
+			recordSyncTime();
 		}),
-		realtime.onFrame(createTripCacheSync(session)),
 		services.device.onNetworkChange(() => realtime.checkConnection()),
 		services.device.onForegroundChange((isForeground) => {
-			if (isForeground) realtime.checkConnection();
+			// The system may suspend or terminate a background app before the delayed save runs.
+			if (!isForeground) return saveQueries();
+			if (connectivity.getState().isSocketBlocked) refreshWithoutSocket();
+			realtime.checkConnection();
 		}),
 	];
 	signal.addEventListener("abort", () => {

@@ -23,11 +23,16 @@ export function createUserStorage(storage: KeyValueStorage, userId: string, sign
 	};
 }
 
-/** Deletes the stored data of every user except `retainedUserId`. */
-export async function deleteUserData(storage: KeyValueStorage, retainedUserId?: string): Promise<void> {
-	const userKeys = (await storage.getAllKeys()).filter((key) => key.startsWith(USER_KEY_PREFIX));
-	const deletedKeys = userKeys.filter((key) => !retainedUserId || !key.startsWith(getKeyPrefix(retainedUserId)));
+/** Deletes the stored data of every user, except the keys for which `isRetained` returns true. */
+export async function deleteUserData(storage: KeyValueStorage, isRetained?: (key: string) => boolean): Promise<void> {
+	const deletedKeys = (await storage.getAllKeys()).filter(
+		(key) => key.startsWith(USER_KEY_PREFIX) && !isRetained?.(key),
+	);
 	if (deletedKeys.length > 0) await storage.multiRemove(deletedKeys);
+}
+
+export function deleteOtherUsersData(storage: KeyValueStorage, userId: string): Promise<void> {
+	return deleteUserData(storage, (key) => key.startsWith(getKeyPrefix(userId)));
 }
 
 function getKeyPrefix(userId: string): string {

@@ -1,10 +1,10 @@
-import type { Trip } from "@crewlark/domain/trips/trip.schema";
-import { type QueryClient, useQuery } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
 import { fetchTripListPage, filterSavedTrips, type ListedTrip, type TripFilters } from "../../model/trip-list.model";
 import { useClock } from "../clock.hooks";
 import { useDebouncedValue } from "../debounced-value.hooks";
 import { type PagedQuery, usePagedQuery } from "../queries/paged-query.hooks";
-import { isTripDetailKey, queryKeys } from "../queries/query-keys";
+import { queryKeys } from "../queries/query-keys";
+import { listSavedTrips } from "../queries/trip-cache-sync";
 import { useApi, useIsOffline, useSession } from "../session/session.hooks";
 
 interface TripListQuery extends PagedQuery<ListedTrip> {
@@ -42,10 +42,4 @@ export function useAttentionCount(): number {
 		queryFn: () => api.countAttentionTrips(),
 	});
 	return data?.count ?? 0;
-}
-
-function listSavedTrips(queryClient: QueryClient): Trip[] {
-	return queryClient
-		.getQueriesData<Trip>({ predicate: ({ queryKey }) => isTripDetailKey(queryKey) })
-		.flatMap(([, trip]) => trip ?? []);
 }

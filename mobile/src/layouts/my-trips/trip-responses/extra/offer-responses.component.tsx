@@ -5,6 +5,7 @@ import { Button } from "../../../../components/button.component";
 import { Text } from "../../../../components/text.component";
 import { hasErrorCode } from "../../../../model/error.model";
 import type { ResponsePrompt } from "../../../../model/my-trips.model";
+import { UnconfirmedCommandError } from "../../../../services/api.service";
 import { getErrorMessage } from "../../../../store/error-message";
 import { useAcceptOffer } from "../../../../store/my-trips/trip-responses.hooks";
 import { queryKeys } from "../../../../store/queries/query-keys";
@@ -51,6 +52,7 @@ export function OfferResponses({ tripVersion, assignment, prompt, onAccepted, on
 
 function AcceptError({ error, onDismiss }: { error: unknown; onDismiss: () => void }) {
 	const { refreshQueries } = useSession();
+	const isOffline = useIsOffline();
 
 	function reloadTrips(): void {
 		refreshQueries([queryKeys.tripLists, queryKeys.tripDetails]);
@@ -59,6 +61,13 @@ function AcceptError({ error, onDismiss }: { error: unknown; onDismiss: () => vo
 
 	// The refetched trip shows these two as its warning, for as long as they apply.
 	if (hasErrorCode(error, "seat_filled", "overlap")) return null;
+	if (error instanceof UnconfirmedCommandError) {
+		// Once the app is online, an applied acceptance unmounts this component.
+		const message = isOffline
+			? "Crewlark didn’t answer, so you may already have accepted. Keep these dates free until you reconnect."
+			: "Your acceptance wasn’t confirmed. Try again.";
+		return <Banner tone="warning" message={message} />;
+	}
 	const action = hasErrorCode(error, "stale_version") ? { label: "Reload", onPress: reloadTrips } : undefined;
 	return <Banner tone="error" message={getErrorMessage(error)} action={action} />;
 }

@@ -7,15 +7,16 @@ import { Button } from "../../../../components/button.component";
 import { FormTextField } from "../../../../components/fields/form-text-field.component";
 import { Text } from "../../../../components/text.component";
 import { SPACING } from "../../../../model/metrics.model";
+import { describeSessionEnd, type SessionEnd } from "../../../../model/session-end.model";
 import { getErrorMessage } from "../../../../store/error-message";
 
 interface EmailFormProps {
 	initialEmail: string;
-	wasSessionRejected: boolean;
+	sessionEnd: SessionEnd;
 	onSubmit: (email: string) => Promise<void>;
 }
 
-export function EmailForm({ initialEmail, wasSessionRejected, onSubmit }: EmailFormProps) {
+export function EmailForm({ initialEmail, sessionEnd, onSubmit }: EmailFormProps) {
 	const { control, handleSubmit, setError, formState } = useForm({
 		resolver: zodResolver(authRoutes.requestCode.body),
 		defaultValues: { email: initialEmail },
@@ -33,9 +34,9 @@ export function EmailForm({ initialEmail, wasSessionRejected, onSubmit }: EmailF
 				</Text>
 				<Text color="textMuted">We’ll e-mail you a 6-digit code.</Text>
 			</View>
-			{wasSessionRejected && (
-				<Banner message="You were signed out because your session expired or an admin changed your account." />
-			)}
+			{describeSessionEnd(sessionEnd).map(({ tone, message }) => (
+				<Banner key={message} tone={tone} message={message} />
+			))}
 			<FormTextField
 				control={control}
 				name="email"
