@@ -95,6 +95,12 @@ describe("a new installation", () => {
 		});
 	});
 
+	test("exits with code 0 when npm start receives SIGTERM", async () => {
+		const environment = buildServerEnvironment(database, mailbox);
+		const npmProcess = await startServerProcess({ environment, releaseDirectory: release.directory, useNpm: true });
+		expect(await npmProcess.stop("SIGTERM")).toBe(0);
+	});
+
 	test("logs no error", () => {
 		expect(server.errorLines).toEqual([]);
 	});

@@ -8,6 +8,8 @@ export async function createDatabaseOwner() {
 	const password = randomBytes(12).toString("hex");
 	const databases = [];
 	await runMaintenanceQuery(`create role ${name} login createrole password '${password}'`);
+	// A user who is no superuser needs this membership to give the role a database.
+	await runMaintenanceQuery(`grant ${name} to current_user`);
 	// From PostgreSQL 16, CREATEROLE administers only the roles that it created. The global setup created these.
 	await runMaintenanceQuery(`
 		do $$ begin

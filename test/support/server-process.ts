@@ -15,16 +15,18 @@ export interface ServerProcessOptions {
 	limits?: Partial<Limits>;
 	/** The root of a release whose built server runs instead of the source. */
 	releaseDirectory?: string;
+	/** Runs the release with `npm start`. `pid` and `stop` then refer to npm. */
+	useNpm?: boolean;
 }
 
 export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
 
 /** Starts the server in its own process on loopback, and resolves when it is listening. */
-export async function startServerProcess({ environment, limits = {}, releaseDirectory }: ServerProcessOptions) {
+export async function startServerProcess({ environment, limits = {}, releaseDirectory, useNpm }: ServerProcessOptions) {
 	const nodeArguments = releaseDirectory
 		? ["server/dist/main.js"]
 		: ["--import", "tsx", SOURCE_ENTRY_PATH, JSON.stringify(limits)];
-	const child = spawn(process.execPath, nodeArguments, {
+	const child = spawn(useNpm ? "npm" : process.execPath, useNpm ? ["start"] : nodeArguments, {
 		cwd: releaseDirectory,
 		env: { ...process.env, NODE_PATH: "", HOST: "127.0.0.1", PORT: "0", ...environment },
 		stdio: ["ignore", "pipe", "pipe"],

@@ -19,4 +19,3 @@ export const serverInfoSchema = z.object({
 	timeZoneDataVersion: z.string(),
 	pushGatewayConfigured: z.boolean(),
 });
-export type ServerInfo = z.infer<typeof serverInfoSchema>;

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import type { Feature } from "../core/feature";
-import { decodeCursor } from "../database/pagination";
+import { decodeCursor, encodeCursor } from "../database/pagination";
 import { toAirport } from "./airport-directory";
 import { searchAirports } from "./search-airports";
 
@@ -13,7 +13,7 @@ export const registerAirports: Feature = ({ router }) => {
 		const records = searchAirports(query.q);
 		return {
 			items: records.slice(startIndex, endIndex).map(toAirport),
-			nextCursor: endIndex < records.length ? Buffer.from(JSON.stringify(endIndex)).toString("hex") : null,
+			nextCursor: endIndex < records.length ? encodeCursor(endIndex) : null,
 		};
 	});
 };

@@ -1,10 +1,7 @@
 import type { AuditEntry } from "@crewlark/domain/audit/audit.schema";
 import { sql } from "kysely";
-import { z } from "zod";
-import { buildPageQuery, decodeCursor, joinConditions } from "../database/pagination";
+import { buildPageQuery, decodeCursor, joinConditions, sequenceCursorSchema } from "../database/pagination";
 import type { RouteRequest } from "../http/router";
-
-export const sequenceCursorSchema = z.tuple([z.int()]);
 
 /** The arguments of `json_build_object` for an `AuditEntry`, from a row of `audit_entries as entry`. */
 export const AUDIT_ENTRY_FIELDS = sql`

@@ -1,7 +1,10 @@
 import { createValidationError } from "@crewlark/domain/api/api-error";
 import type { Page } from "@crewlark/domain/api/common.schema";
 import { type RawBuilder, sql } from "kysely";
-import type { z } from "zod";
+import { z } from "zod";
+
+/** The sort key of a list that is ordered by an identity column. */
+export const sequenceCursorSchema = z.tuple([z.int()]);
 
 /**
  * Builds the JSON of one keyset-paginated page. `orderedRows` is a SELECT with an ORDER BY and no LIMIT,
@@ -19,6 +22,11 @@ export function buildPageQuery<Item>(
 			'nextCursor', case when count(*) > ${limit}
 				then encode(convert_to(max(sort_key::text) filter (where row_index = ${limit}), 'UTF8'), 'hex') end)
 		from (select item, sort_key, row_number() over () as row_index from (${orderedRows} limit ${limit + 1}) as ordered) as page`;
+}
+
+/** Builds the `nextCursor` of a list that is not read from the database. */
+export function encodeCursor(sortKey: unknown): string {
+	return Buffer.from(JSON.stringify(sortKey)).toString("hex");
 }
 
 /** Decodes a `nextCursor` from `buildPageQuery` into its `sort_key`. Throws a 400 error for any other text. */

@@ -5,9 +5,8 @@ import {
 } from "@crewlark/domain/diagnostics/diagnostics.schema";
 import { DAY_MS } from "@crewlark/domain/time/duration";
 import { sql } from "kysely";
-import { sequenceCursorSchema } from "../audit/audit.queries";
 import type { ServerContext } from "../core/server-context";
-import { buildPageQuery, decodeCursor } from "../database/pagination";
+import { buildPageQuery, decodeCursor, sequenceCursorSchema } from "../database/pagination";
 import { redactNames, redactText } from "./redact-text";
 
 /** The bound is per source, so that a mail outage does not push every other error out of the list. */

@@ -3,9 +3,8 @@ import { type ChannelDelivery, summarizeDelivery } from "@crewlark/domain/notifi
 import { formatNotice } from "@crewlark/domain/notifications/notice-wording";
 import type { Notice, NoticeContent } from "@crewlark/domain/notifications/notice.schema";
 import { type RawBuilder, sql } from "kysely";
-import { sequenceCursorSchema } from "../audit/audit.queries";
 import type { Database } from "../database/database";
-import { buildPageQuery, decodeCursor, joinConditions } from "../database/pagination";
+import { buildPageQuery, decodeCursor, joinConditions, sequenceCursorSchema } from "../database/pagination";
 
 /** Matches the predicate of `notices_card_idx`. */
 export const CARD_CONDITION = sql`kind in ('cancellation', 'removal', 'offer_withdrawal') and dismissed_at is null`;

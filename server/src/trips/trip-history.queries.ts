@@ -1,8 +1,8 @@
 import type { Page } from "@crewlark/domain/api/common.schema";
 import type { TripHistoryEntry } from "@crewlark/domain/trips/trip.routes";
 import { type RawBuilder, sql } from "kysely";
-import { AUDIT_ENTRY_FIELDS, sequenceCursorSchema } from "../audit/audit.queries";
-import { buildPageQuery, decodeCursor, joinConditions } from "../database/pagination";
+import { AUDIT_ENTRY_FIELDS } from "../audit/audit.queries";
+import { buildPageQuery, decodeCursor, joinConditions, sequenceCursorSchema } from "../database/pagination";
 import type { RouteRequest } from "../http/router";
 
 /** Selects no row for an unknown `tripId`. */
