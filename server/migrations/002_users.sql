@@ -25,6 +25,7 @@ create table users (
 	check ((email is null) = (deleted_at is not null))
 );
 create index users_sort_name_idx on users (sort_name, id);
+create index users_role_idx on users (role, sort_name, id);
 create index users_deletion_request_idx on users (id) where deletion_requested_at is not null and deleted_at is null;
 create index users_admin_idx on users (id) where role = 'admin' and active;
 

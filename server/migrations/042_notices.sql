@@ -16,8 +16,8 @@ create table notices (
 	message_id uuid,
 	-- A NoticeTrip.
 	trip jsonb,
-	-- A NoticeChange.
-	change jsonb,
+	-- A NoticeChange. Every job reads it whole, which needs no conversion from json, unlike from jsonb.
+	change json,
 	created_at timestamptz not null,
 	opened_at timestamptz,
 	dismissed_at timestamptz,
@@ -26,6 +26,7 @@ create table notices (
 	check ((change is not null) = (kind = 'change'))
 );
 create index notices_inbox_idx on notices (user_id, seq);
+create index notices_trip_idx on notices (trip_id, user_id, seq) where trip_id is not null;
 create index notices_unopened_idx on notices (user_id, thread_id) include (user_role) where opened_at is null;
 create index notices_assignment_idx on notices (assignment_id, seq) where assignment_id is not null;
 create index notices_card_idx on notices (user_id, seq)
@@ -60,6 +61,10 @@ create table private.deliveries (
 -- Both indexes cover the same rows. Their predicates differ so that the planner cannot use one for the other's lookup.
 create index deliveries_due_idx on private.deliveries (channel, urgent, due_at) where due_at is not null;
 create index deliveries_subject_idx on private.deliveries (user_id, subject_id, channel) where state in ('pending', 'held');
+
+-- Each new notice of a subject makes a job decide its held notices again, usually with the same result.
+create trigger skip_unchanged before update on private.deliveries
+	for each row execute function suppress_redundant_updates_trigger();
 
 alter table private.deliveries enable row level security;
 create policy system_all on private.deliveries to crewlark_system using (true);

@@ -2,7 +2,7 @@
 -- Inserts nothing for a draft, for the caller or for a deactivated user.
 create function private.insert_trip_notices(
 	notice_kind text, target_trip_id uuid, assignment_ids uuid[], notify_admins boolean, notice_time timestamptz,
-	trip_change jsonb default null, reminder boolean default false, answered_assignment_id uuid default null
+	trip_change json default null, reminder boolean default false, answered_assignment_id uuid default null
 ) returns void
 language plpgsql set search_path = public, pg_temp as $$
 declare
@@ -55,7 +55,7 @@ begin
 	perform private.insert_trip_notices(notice_kind, target_trip_id, assignment_ids, notice_kind = 'cancellation', notice_time);
 end $$;
 
-create function app.create_change_notices(target_trip_id uuid, trip_change jsonb, notice_time timestamptz) returns void
+create function app.create_change_notices(target_trip_id uuid, trip_change json, notice_time timestamptz) returns void
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
 	perform private.assert_caller_role('admin');
@@ -66,7 +66,7 @@ begin
 end $$;
 
 -- Repeats the offer when trip_change is null, and that change otherwise.
-create function app.create_reminder_notice(target_assignment_id uuid, trip_change jsonb, notice_time timestamptz) returns void
+create function app.create_reminder_notice(target_assignment_id uuid, trip_change json, notice_time timestamptz) returns void
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
 	perform private.assert_caller_role('admin');

@@ -120,6 +120,7 @@ export const CONTRACT_SCENARIOS = {
 			{ period: "past" },
 			{ status: "confirmed" },
 			{ attention: true },
+			{ attention: true, omitAttention: true },
 			{ q: "cl 1002" },
 			{ userId: pilot.id },
 		];

@@ -24,7 +24,7 @@ export const tripQueryHandlers: FakeHandlers = {
 	},
 };
 
-function searchTrips(transaction: FakeTransaction, { status, from, to, q, attention, period, userId }) {
+function searchTrips(transaction: FakeTransaction, { status, from, to, q, attention, omitAttention, period, userId }) {
 	const { caller, now } = transaction;
 	const trips = listReadableTrips(transaction)
 		.map((trip) => ({
@@ -42,7 +42,8 @@ function searchTrips(transaction: FakeTransaction, { status, from, to, q, attent
 				(!to || trip.startDate <= to) &&
 				(!attention || trip.attention.length > 0) &&
 				(!userId || trip.assignmentState),
-		);
+		)
+		.map((trip) => (omitAttention ? { ...trip, attention: [] } : trip));
 	return period ? selectPeriod(trips, period, (trip) => isCurrentTrip(trip, now)) : trips;
 }
 

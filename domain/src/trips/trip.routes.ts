@@ -41,6 +41,9 @@ export const tripRoutes = {
 			to: dateSchema.optional(),
 			q: searchTextSchema.optional(),
 			attention: queryBooleanSchema.optional(),
+			omitAttention: queryBooleanSchema
+				.optional()
+				.describe("Leaves each trip's `attention` empty, which makes a long page cheaper."),
 			period: z
 				.enum(["current", "past"])
 				.optional()

@@ -1,24 +1,23 @@
 import { SESSION_INVALID_CLOSE_CODE } from "@crewlark/domain/realtime/frames";
-import { sql } from "kysely";
+import { createSessionLoader } from "../auth/session-loader";
 import type { ServerContext } from "../core/server-context";
 import type { Connection } from "./socket-registry";
 
-/** Closes each of `connections` whose session has ended, or whose user is deactivated or has a new role. */
-export async function closeInvalidConnections(context: ServerContext, connections: Connection[]): Promise<void> {
-	if (connections.length === 0) return;
-	const sessions = await context.database.system
-		.selectFrom("private.sessions as sessions")
-		.innerJoin("users", "users.id", "sessions.userId")
-		.select(["sessions.id", "users.role"])
-		.where("sessions.id", "=", sql<string>`any (${connections.map(({ caller }) => caller.sessionId)})`)
-		.where("users.active", "=", true)
-		.execute();
-	const roleBySessionId = new Map(sessions.map(({ id, role }) => [id, role]));
+/** Returns a function that closes each connection whose session has ended, or whose user is deactivated or has a new role. */
+export function createSessionChecker({
+	database,
+	sockets,
+}: ServerContext): (connections: Connection[]) => Promise<void> {
+	const loadSession = createSessionLoader(database.system);
 
-	for (const connection of connections) {
-		if (roleBySessionId.get(connection.caller.sessionId) !== connection.caller.role) {
-			context.sockets.removeConnection(connection);
-			connection.socket.close(SESSION_INVALID_CLOSE_CODE, "session invalid");
-		}
+	async function closeInvalidConnection(connection: Connection): Promise<void> {
+		const session = await loadSession(connection.caller.sessionId);
+		if (session?.role === connection.caller.role) return;
+		sockets.removeConnection(connection);
+		connection.socket.close(SESSION_INVALID_CLOSE_CODE, "session invalid");
 	}
+
+	return async (connections) => {
+		await Promise.all(connections.map(closeInvalidConnection));
+	};
 }

@@ -3,18 +3,19 @@ import { ROLES } from "@crewlark/domain/users/user.schema";
 import type { Feature } from "../core/feature";
 import { registerSweepJob } from "../core/sweep-job";
 import { checkLiveness } from "./check-liveness";
-import { closeInvalidConnections } from "./check-sessions";
+import { createSessionChecker } from "./check-sessions";
 import { type AddressedEvent, CHANGE_CHANNEL, SESSION_CHANNEL } from "./publish-events";
 import { receiveFrames } from "./receive-frames";
 import type { Connection } from "./socket-registry";
 
 export const registerRealtime: Feature = ({ app, router, context }) => {
 	const { sockets, listener, limits, clock } = context;
+	const closeInvalidConnections = createSessionChecker(context);
 
 	/** A connection whose session cannot be checked is terminated; its client reconnects. */
 	async function checkSessions(connections: Connection[]): Promise<void> {
 		try {
-			await closeInvalidConnections(context, connections);
+			await closeInvalidConnections(connections);
 		} catch {
 			for (const { socket } of connections) socket.terminate();
 		}
@@ -41,7 +42,7 @@ export const registerRealtime: Feature = ({ app, router, context }) => {
 		async processBatch() {
 			const connections = sockets.listConnections({ roles: ROLES });
 			connections.forEach(({ socket }) => checkLiveness(socket));
-			await closeInvalidConnections(context, connections);
+			await closeInvalidConnections(connections);
 			return false;
 		},
 	});

@@ -21,10 +21,10 @@ import { buildSearchCondition, buildSearchPageIds } from "./trip-search";
 type TripFilter = RouteRequest<"listTrips">["query"];
 
 export function buildTripListQuery(role: Role, filter: TripFilter, now: Date): RawBuilder<Page<TripSummary>> {
-	const fields =
-		role === "contractor"
-			? sql`${buildSummaryFields(CALLER_ID)}, 'attention', json_build_array()`
-			: sql`${buildSummaryFields(filter.userId ? sql`${filter.userId}` : undefined)}, 'attention', ${buildAttentionJson(now)}`;
+	const isContractor = role === "contractor";
+	const filteredUserId = filter.userId ? sql`${filter.userId}` : undefined;
+	const attention = isContractor || filter.omitAttention ? sql`json_build_array()` : buildAttentionJson(now);
+	const fields = sql`${buildSummaryFields(isContractor ? CALLER_ID : filteredUserId)}, 'attention', ${attention}`;
 	return buildTripPageQuery(buildFilteredPageIds(role, filter, now), sql`json_build_object(${fields})`, filter.limit);
 }
 

@@ -57,8 +57,10 @@ export function buildUserListQuery(query: RouteRequest<"listUsers">["query"]) {
 					q && buildUserSearchCondition(q),
 					role && sql`role = ${role}`,
 					crewType && sql`crew_type = ${crewType}`,
-					active !== undefined && sql`active = ${active}`,
-					deletionRequested !== undefined && sql`(deletion_requested_at is not null) = ${deletionRequested}`,
+					// Literal conditions, unlike parameters, let a generic plan use the partial indexes.
+					active !== undefined && (active ? sql`active` : sql`not active`),
+					deletionRequested !== undefined &&
+						(deletionRequested ? sql`deletion_requested_at is not null` : sql`deletion_requested_at is null`),
 					sortKey && sql`(sort_name, id) > (${sortKey[0]}, ${sortKey[1]})`,
 				])}
 				order by sort_name, id limit ${limit + 1}) as users

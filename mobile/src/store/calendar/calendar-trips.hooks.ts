@@ -24,7 +24,8 @@ export function useCalendarTrips(
 	const isOffline = useIsOffline();
 	const { data, dataUpdatedAt, error, refetch } = useQuery({
 		queryKey: [...queryKeys.tripLists, "calendar", { from, to }],
-		queryFn: () => fetchAllPages((pageQuery) => api.listTrips({ query: { from, to, ...pageQuery } })),
+		queryFn: () =>
+			fetchAllPages((pageQuery) => api.listTrips({ query: { from, to, omitAttention: true, ...pageQuery } })),
 		// A hidden calendar refetches once when it is shown again, instead of on every event.
 		subscribed: isVisible,
 	});
