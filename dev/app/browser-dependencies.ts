@@ -5,12 +5,14 @@ import { TextInput } from "react-native";
 import { enableScreens } from "react-native-screens";
 import { BrowserDateTimePicker } from "./browser-date-time-picker.component";
 import { browserDevice } from "./browser-device";
+import { registerFontScaleListener } from "./browser-font-scale";
 import { browserPush } from "./browser-push";
 import { browserSecureStorage, browserStorage } from "./browser-storage";
 
 export function createBrowserDependencies(serverUrl: string): AppDependencies {
 	// Hides inactive tabs, as on a phone. It is off by default in a browser.
 	enableScreens();
+	registerFontScaleListener();
 	return {
 		services: {
 			sendRequest: createAxiosTransport(serverUrl),

@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { ApplicationProvider } from "@ui-kitten/components";
 import { type ReactNode, useMemo } from "react";
 import { useColorScheme, useWindowDimensions } from "react-native";
+import { SystemFontScaleContext } from "../components/font-scale.hooks";
 import { WindowLayoutContext } from "../components/theme.hooks";
 import { COLORS_BY_SCHEME, type ColorScheme } from "../model/colors.model";
 import { computeWindowLayout } from "../model/metrics.model";
@@ -42,7 +43,11 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
 }
 
 function WindowLayoutProvider({ children }: { children: ReactNode }) {
-	const { width, height } = useWindowDimensions();
+	const { width, height, fontScale } = useWindowDimensions();
 	const layout = useMemo(() => computeWindowLayout(width, height), [width, height]);
-	return <WindowLayoutContext value={layout}>{children}</WindowLayoutContext>;
+	return (
+		<WindowLayoutContext value={layout}>
+			<SystemFontScaleContext value={fontScale}>{children}</SystemFontScaleContext>
+		</WindowLayoutContext>
+	);
 }

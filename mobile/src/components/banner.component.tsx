@@ -5,6 +5,7 @@ import { Text } from "./text.component";
 import { useColors } from "./theme.hooks";
 import { Touchable } from "./touchable.component";
 import { useVoiceOverAnnouncement } from "./voice-over.hooks";
+import { WrappingRow } from "./wrapping-row.component";
 
 const TONES = {
 	info: { background: "primarySoft", color: "primary", icon: "information-circle" },
@@ -27,12 +28,19 @@ export function Banner({ message, tone = "info", icon, flush, action }: BannerPr
 	useVoiceOverAnnouncement(tone === "error" ? message : null);
 	const { background, color, icon: defaultIcon } = TONES[tone];
 	const style = [styles.banner, !flush && styles.rounded, { backgroundColor: useColors()[background] }];
+	const actionLabel = action?.label !== undefined && (
+		<Text variant="secondary" weight="bold" color={color}>
+			{action.label}
+		</Text>
+	);
 	const content = (
 		<>
 			<Icon name={icon ?? defaultIcon} size={16} color={color} />
-			<Text variant="secondary" weight="semibold" color={color} style={styles.message}>
-				{message}
-			</Text>
+			<WrappingRow trailing={actionLabel} style={styles.message}>
+				<Text variant="secondary" weight="semibold" color={color}>
+					{message}
+				</Text>
+			</WrappingRow>
 		</>
 	);
 	if (!action) {
@@ -45,11 +53,6 @@ export function Banner({ message, tone = "info", icon, flush, action }: BannerPr
 	return (
 		<Touchable onPress={() => action.onPress()} style={[style, styles.pressable]}>
 			{content}
-			{action.label !== undefined && (
-				<Text variant="secondary" weight="bold" color={color}>
-					{action.label}
-				</Text>
-			)}
 			<Icon name="chevron-forward" size={16} color={color} />
 		</Touchable>
 	);

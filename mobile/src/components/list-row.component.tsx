@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { SPACING } from "../model/metrics.model";
+import { useHasLargeText } from "./font-scale.hooks";
 import { Icon, type IconName } from "./icon.component";
 import { Text } from "./text.component";
 import { createThemedStyles } from "./theme.hooks";
@@ -9,6 +10,7 @@ import { Touchable, type TouchableProps } from "./touchable.component";
 export interface ListRowProps extends Pick<TouchableProps, "role" | "aria-checked" | "aria-label" | "disabled"> {
 	title: string;
 	description?: string;
+	/** Decorative: large text takes its space. */
 	icon?: IconName;
 	/** Shown in place of `icon`, such as an avatar. */
 	leading?: ReactNode;
@@ -36,10 +38,11 @@ export function ListRow({
 	...props
 }: ListRowProps) {
 	const styles = useStyles();
+	const hasLargeText = useHasLargeText();
 	const style = [styles.row, highlighted && styles.highlighted, props.disabled && styles.disabled];
 	const content = (
 		<>
-			{leading ?? (icon && <Icon name={icon} size={22} color={destructive ? "danger" : "primary"} />)}
+			{leading ?? (icon && !hasLargeText && <Icon name={icon} size={22} color={destructive ? "danger" : "primary"} />)}
 			<View style={styles.body}>
 				<View style={styles.titleLine}>
 					<Text weight="semibold" color={destructive ? "danger" : "text"} style={styles.text}>

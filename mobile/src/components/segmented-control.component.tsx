@@ -1,5 +1,6 @@
 import { View } from "react-native";
-import { RADIUS, SPACING } from "../model/metrics.model";
+import { MAX_BAR_FONT_SCALE, RADIUS, SPACING } from "../model/metrics.model";
+import { useHasLargeText } from "./font-scale.hooks";
 import { Text } from "./text.component";
 import { createThemedStyles } from "./theme.hooks";
 import { Touchable } from "./touchable.component";
@@ -19,6 +20,7 @@ export function SegmentedControl<Value extends string>({
 	onChange,
 }: SegmentedControlProps<Value>) {
 	const styles = useStyles();
+	const paddingHorizontal = useHasLargeText() ? SPACING.sm : SPACING.lg;
 	return (
 		<View role="radiogroup" aria-label={label} style={styles.track}>
 			{options.map((option) => (
@@ -28,14 +30,14 @@ export function SegmentedControl<Value extends string>({
 					aria-checked={option.value === value}
 					hitSlop={SPACING.xs}
 					onPress={() => onChange(option.value)}
-					style={[styles.segment, option.value === value && styles.selected]}
+					style={[styles.segment, { paddingHorizontal }, option.value === value && styles.selected]}
 				>
 					<Text
 						variant="secondary"
 						weight="semibold"
 						color={option.value === value ? "onPrimary" : "textMuted"}
 						align="center"
-						maxFontSizeMultiplier={1.4}
+						maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
 					>
 						{option.label}
 					</Text>
@@ -52,7 +54,6 @@ const useStyles = createThemedStyles((colors) => ({
 		flexShrink: 1,
 		minHeight: 40,
 		justifyContent: "center",
-		paddingHorizontal: SPACING.lg,
 		borderRadius: RADIUS.pill,
 	},
 	selected: { backgroundColor: colors.primary },

@@ -1,10 +1,13 @@
 import { Text as KitText, type TextProps as KitTextProps } from "@ui-kitten/components";
+import { useContext } from "react";
 import type { TextProps as NativeTextProps } from "react-native";
 import type { ColorName } from "../model/colors.model";
-import { FONT_FAMILY, type FontWeight, type TextVariant } from "../model/metrics.model";
+import { FONT_FAMILY, type FontWeight, type TextVariant, TYPOGRAPHY } from "../model/metrics.model";
+import { MaxFontScaleContext, useHasLargeText } from "./font-scale.hooks";
 import { useColors } from "./theme.hooks";
 
-export const MAX_FONT_SCALE = 2;
+/** Headings stop growing at this size, so they scale less than body text, as the system's own styles do. */
+const MAX_FONT_SIZE = 32;
 
 export interface TextProps extends NativeTextProps {
 	variant?: TextVariant;
@@ -16,14 +19,17 @@ export interface TextProps extends NativeTextProps {
 
 export function Text({ variant = "body", color = "text", weight, align, style, children, ...props }: TextProps) {
 	const colors = useColors();
+	const maxFontScale = Math.min(useContext(MaxFontScaleContext), MAX_FONT_SIZE / TYPOGRAPHY[variant].fontSize);
+	// In large text, a phrase that is joined by no-break spaces can exceed a line, and would break inside a word.
+	const content = useHasLargeText() && typeof children === "string" ? children.replaceAll("\u00a0", " ") : children;
 	return (
 		<KitText
 			category={variant}
-			maxFontSizeMultiplier={MAX_FONT_SCALE}
+			maxFontSizeMultiplier={maxFontScale}
 			style={[{ color: colors[color], textAlign: align }, weight && { fontFamily: FONT_FAMILY[weight] }, style]}
 			{...props}
 		>
-			{children as KitTextProps["children"]}
+			{content as KitTextProps["children"]}
 		</KitText>
 	);
 }

@@ -5,6 +5,12 @@ export const TOUCH_TARGET_SIZE = 48;
 export const MAX_CONTENT_WIDTH = 720;
 export const MAX_SHEET_WIDTH = 520;
 
+export const MAX_FONT_SCALE = 2;
+/** Headers and other pinned bars scale less than content, which they would otherwise crowd out. */
+export const MAX_BAR_FONT_SCALE = 1.4;
+/** Above this text scale, a phone stacks what it otherwise shows side by side. */
+export const LARGE_FONT_SCALE = 1.25;
+
 export const FONT_FAMILY = {
 	regular: "OpenSans_400Regular",
 	semibold: "OpenSans_600SemiBold",

@@ -1,23 +1,24 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import type { Page } from "@playwright/test";
+import { applyDisplay } from "./display";
 import { VIEWPORTS } from "./environment";
 import { expect, type Fixtures, test } from "./fixtures";
-import { applyDisplay, saveScreenshots } from "./screenshots";
+import { saveScreenshots } from "./screenshots";
 
 type OpenScreen = (fixtures: Pick<Fixtures, "server" | "openApp" | "getSampleUser">) => Promise<Page>;
 
 /**
  * Adds a screen state to the catalogue. `openScreen` resolves once that state is showing. `npm test` checks
- * it with axe, and `npm run screenshots` captures it at every viewport size in both colour schemes.
+ * it with axe and at large text, and `npm run screenshots` captures it on every display.
  */
 export function defineScreen(name: string, openScreen: OpenScreen): void {
 	test(`screen ${name}`, async ({ server, openApp, getSampleUser }, { project }) => {
 		const page = await openScreen({ server, openApp, getSampleUser });
 		if (project.name === "screenshots") return saveScreenshots(page, name);
 
-		await applyDisplay(page, VIEWPORTS.phone, "light");
+		await applyDisplay(page, { viewport: VIEWPORTS.phone, colorScheme: "light" });
 		expect(await listSeriousViolations(page)).toEqual([]);
-		await applyDisplay(page, VIEWPORTS.tabletLandscape, "dark");
+		await applyDisplay(page, { viewport: VIEWPORTS.tabletLandscape, colorScheme: "dark" });
 		expect(await listSeriousViolations(page)).toEqual([]);
 	});
 }

@@ -1,13 +1,14 @@
 import type { ReactNode } from "react";
-import { type StyleProp, StyleSheet, useWindowDimensions, View, type ViewStyle } from "react-native";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import type { ColorName } from "../../model/colors.model";
 import { RADIUS, SPACING, TYPOGRAPHY } from "../../model/metrics.model";
+import { useFontScale } from "../font-scale.hooks";
 import { Icon } from "../icon.component";
-import { MAX_FONT_SCALE, Text } from "../text.component";
+import { Text } from "../text.component";
 import { createThemedStyles, useColors } from "../theme.hooks";
 import { useVoiceOverAnnouncement } from "../voice-over.hooks";
 
-export const FIELD_MIN_HEIGHT = 52;
+const FIELD_MIN_HEIGHT = 52;
 export const FIELD_PADDING = 13;
 
 export interface FieldProps {
@@ -16,6 +17,11 @@ export interface FieldProps {
 	error?: string | boolean;
 	hint?: string;
 	style?: StyleProp<ViewStyle>;
+}
+
+/** The height of a one-line field. It grows with large text, so that the label stays clear of the value. */
+export function useFieldMinHeight(): number {
+	return FIELD_MIN_HEIGHT + TYPOGRAPHY.input.lineHeight * Math.max(useFontScale() - 1, 0);
 }
 
 /** An outline with `label` in a notch of its top border. The notch assumes a `surface` background. */
@@ -29,7 +35,7 @@ export function FieldFrame({
 }: FieldProps & { isFocused?: boolean; children: ReactNode }) {
 	const styles = useStyles();
 	const colors = useColors();
-	const labelHeight = TYPOGRAPHY.tag.lineHeight * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+	const labelHeight = TYPOGRAPHY.tag.lineHeight * useFontScale();
 	const emphasisColor = getEmphasisColor(Boolean(error), isFocused);
 	return (
 		<View style={[styles.field, { paddingTop: labelHeight / 2 }, style]}>

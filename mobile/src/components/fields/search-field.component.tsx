@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { type StyleProp, View, type ViewStyle } from "react-native";
-import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from "../../model/metrics.model";
+import { MAX_BAR_FONT_SCALE, RADIUS, SPACING, TOUCH_TARGET_SIZE } from "../../model/metrics.model";
 import { IconButton } from "../icon-button.component";
 import { Icon } from "../icon.component";
 import { createThemedStyles } from "../theme.hooks";
@@ -34,6 +34,7 @@ export function SearchField({ label, value, onChangeText, style, ...inputProps }
 				autoCapitalize="none"
 				autoCorrect={false}
 				enterKeyHint="search"
+				maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
 				style={styles.input}
 				{...inputProps}
 			/>

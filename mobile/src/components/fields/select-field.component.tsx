@@ -3,7 +3,7 @@ import { SPACING } from "../../model/metrics.model";
 import { Icon, type IconName } from "../icon.component";
 import { Text } from "../text.component";
 import { Touchable } from "../touchable.component";
-import { FIELD_MIN_HEIGHT, FIELD_PADDING, FieldFrame, type FieldProps } from "./field-frame.component";
+import { FIELD_PADDING, FieldFrame, type FieldProps, useFieldMinHeight } from "./field-frame.component";
 
 export interface SelectFieldProps extends FieldProps {
 	/** The display text of the value. An empty string shows `placeholder`. */
@@ -29,6 +29,7 @@ export function SelectField({
 	onPress,
 	...frameProps
 }: SelectFieldProps) {
+	const minHeight = useFieldMinHeight();
 	return (
 		<FieldFrame {...frameProps}>
 			<Touchable
@@ -38,7 +39,7 @@ export function SelectField({
 					Keyboard.dismiss();
 					onPress();
 				}}
-				style={styles.button}
+				style={[styles.button, { minHeight }]}
 			>
 				<Text variant="input" color={text && !disabled ? "text" : "textMuted"} style={detail ? undefined : styles.fill}>
 					{text || placeholder}
@@ -57,7 +58,6 @@ export function SelectField({
 const styles = StyleSheet.create({
 	button: {
 		flex: 1,
-		minHeight: FIELD_MIN_HEIGHT,
 		flexDirection: "row",
 		alignItems: "center",
 		gap: SPACING.xs,

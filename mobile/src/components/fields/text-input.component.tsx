@@ -1,8 +1,8 @@
 import { createContext, type Ref, useContext } from "react";
 import { TextInput as NativeTextInput, type TextInputProps as NativeTextInputProps } from "react-native";
 import { TYPOGRAPHY } from "../../model/metrics.model";
+import { MaxFontScaleContext } from "../font-scale.hooks";
 import { usePlatformComponents } from "../platform-components";
-import { MAX_FONT_SCALE } from "../text.component";
 import { createThemedStyles, useColors, useThemeScheme } from "../theme.hooks";
 
 export const IsInBottomSheetContext = createContext(false);
@@ -19,7 +19,7 @@ export function TextInput({ style, ...props }: TextInputProps) {
 			placeholderTextColor={colors.textMuted}
 			cursorColor={colors.primary}
 			keyboardAppearance={useThemeScheme()}
-			maxFontSizeMultiplier={MAX_FONT_SCALE}
+			maxFontSizeMultiplier={useContext(MaxFontScaleContext)}
 			style={[useStyles().input, style]}
 			{...props}
 		/>

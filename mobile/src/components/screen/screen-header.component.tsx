@@ -2,6 +2,7 @@ import { type ReactNode, useContext, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING, TOUCH_TARGET_SIZE } from "../../model/metrics.model";
 import { BrandMark } from "../brand/brand-mark.component";
+import { Button, type ButtonProps } from "../button.component";
 import { IconButton } from "../icon-button.component";
 import { Text } from "../text.component";
 import { useWindowLayout } from "../theme.hooks";
@@ -23,7 +24,7 @@ export function ScreenHeader({ title, onBack, leading, actions }: ScreenHeaderPr
 	return (
 		<View style={[styles.header, isShort && styles.short]}>
 			<View style={styles.side}>{leading ?? <DefaultLeading onBack={onBack} />}</View>
-			<Text role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.title}>
+			<Text role="heading" variant="heading" numberOfLines={1} style={styles.title}>
 				{title}
 			</Text>
 			<View style={[styles.side, styles.trailing, { minWidth: Math.max(actionsWidth, TOUCH_TARGET_SIZE) }]}>
@@ -33,6 +34,11 @@ export function ScreenHeader({ title, onBack, leading, actions }: ScreenHeaderPr
 			</View>
 		</View>
 	);
+}
+
+/** The `actions` of a list that creates its own items. */
+export function HeaderAddButton(props: Pick<ButtonProps, "label" | "disabled" | "onPress">) {
+	return <Button size="small" icon="add" style={styles.addButton} {...props} />;
 }
 
 function DefaultLeading({ onBack }: Pick<ScreenHeaderProps, "onBack">) {
@@ -59,5 +65,6 @@ const styles = StyleSheet.create({
 	trailing: { justifyContent: "flex-end" },
 	actions: { flexDirection: "row", alignItems: "center" },
 	title: { flexShrink: 1 },
+	addButton: { marginRight: SPACING.md },
 	mark: { paddingLeft: SPACING.md },
 });

@@ -1,11 +1,15 @@
-import { type ReactNode, useContext } from "react";
+import { createContext, type ReactNode, useContext, useMemo } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { MAX_CONTENT_WIDTH, SPACING } from "../../model/metrics.model";
+import { MAX_BAR_FONT_SCALE, MAX_CONTENT_WIDTH, SPACING } from "../../model/metrics.model";
+import { MaxFontScaleContext } from "../font-scale.hooks";
 import { OfflineBanner } from "../states/offline-banner.component";
 import { createThemedStyles, useWindowLayout } from "../theme.hooks";
 import { Pane } from "./pane.component";
 import { IsSidePaneContext } from "./split-view.component";
+
+/** The padding that keeps the body of a `Screen` clear of a notch in landscape. */
+export const SidePaddingContext = createContext({ paddingLeft: 0, paddingRight: 0 });
 
 interface ScreenProps {
 	/** Usually a `ScreenHeader`. */
@@ -25,27 +29,34 @@ export function Screen({ header, toolbar, footer, background = "canvas", childre
 	const insets = useSafeAreaInsets();
 	const { gutter, isShort } = useWindowLayout();
 	const isSidePane = useContext(IsSidePaneContext);
-	const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
+	const sidePadding = useMemo(
+		() => ({ paddingLeft: insets.left, paddingRight: insets.right }),
+		[insets.left, insets.right],
+	);
 
 	return (
 		<View style={[styles.fill, styles[background]]}>
-			<View style={[styles.header, sideInsets, { paddingTop: insets.top }]}>
-				{header}
-				{Boolean(toolbar) && <View style={[styles.toolbar, { paddingHorizontal: gutter }]}>{toolbar}</View>}
-			</View>
-			{!isSidePane && <OfflineBanner />}
-			<View style={[styles.fill, sideInsets]}>
-				<Pane innerEdges={footer ? ["top", "left", "right", "bottom"] : ["top", "left", "right"]}>{children}</Pane>
+			<MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+				<View style={[styles.header, sidePadding, { paddingTop: insets.top }]}>
+					{header}
+					{Boolean(toolbar) && <View style={[styles.toolbar, { paddingHorizontal: gutter }]}>{toolbar}</View>}
+				</View>
+				{!isSidePane && <OfflineBanner />}
+			</MaxFontScaleContext>
+			<View style={[styles.fill, sidePadding]}>
+				<Pane innerEdges={footer ? ["top", "left", "right", "bottom"] : ["top", "left", "right"]}>
+					<SidePaddingContext value={sidePadding}>{children}</SidePaddingContext>
+				</Pane>
 			</View>
 			{Boolean(footer) && (
-				<View style={[styles.footer, sideInsets, { paddingBottom: insets.bottom }]}>
+				<View style={[styles.footer, sidePadding, { paddingBottom: insets.bottom }]}>
 					<View
 						style={[
 							styles.footerContent,
 							{ paddingHorizontal: gutter, paddingVertical: isShort ? SPACING.sm : SPACING.md },
 						]}
 					>
-						{footer}
+						<MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{footer}</MaxFontScaleContext>
 					</View>
 				</View>
 			)}

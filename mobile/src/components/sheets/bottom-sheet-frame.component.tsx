@@ -1,10 +1,10 @@
 import BottomSheet, { BottomSheetView, useBottomSheet } from "@gorhom/bottom-sheet";
 import { createContext, type ReactNode, useState } from "react";
 import { Keyboard, useWindowDimensions, View, type ViewProps } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from "../../model/metrics.model";
 import { createRequiredContext } from "../../store/required-context";
+import { useKeyboardHeight } from "../available-height.hooks";
 import { IsInBottomSheetContext } from "../fields/text-input.component";
 import { createThemedStyles } from "../theme.hooks";
 import { SheetHeader, type SheetHeaderProps } from "./sheet-header.component";
@@ -17,6 +17,7 @@ export const HasSheetOpenedContext = createContext(true);
 
 export interface SheetFrameProps {
 	header: SheetHeaderProps;
+	isHeaderVisible: boolean;
 	tall: boolean;
 	/** False when `header.onClose` may leave the sheet open. */
 	canSlideClosed: boolean;
@@ -26,21 +27,22 @@ export interface SheetFrameProps {
 /** The library renders the handle itself, so its data arrives by context. */
 const [HandleContext, useHandle] = createRequiredContext<{
 	header: SheetHeaderProps;
+	isHeaderVisible: boolean;
 	canSlideClosed: boolean;
 	onHeightChange: (height: number) => void;
 }>("HandleContext");
 
-export function BottomSheetFrame({ header, tall, canSlideClosed, children }: SheetFrameProps) {
+export function BottomSheetFrame({ header, isHeaderVisible, tall, canSlideClosed, children }: SheetFrameProps) {
 	const window = useWindowDimensions();
 	const insets = useSafeAreaInsets();
-	const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+	const keyboardHeight = useKeyboardHeight();
 	const [handleHeight, setHandleHeight] = useState(ESTIMATED_HANDLE_HEIGHT);
 	const [hasOpened, setHasOpened] = useState(false);
 	const topInset = insets.top + SPACING.md;
 	const maxHeight = window.height - topInset - handleHeight - keyboardHeight;
 
 	return (
-		<HandleContext value={{ header, canSlideClosed, onHeightChange: setHandleHeight }}>
+		<HandleContext value={{ header, isHeaderVisible, canSlideClosed, onHeightChange: setHandleHeight }}>
 			<BottomSheet
 				// The defaults would merge the content into one adjustable element for screen readers.
 				accessible={false}
@@ -78,19 +80,21 @@ export function BottomSheetFrame({ header, tall, canSlideClosed, children }: She
 
 function Handle() {
 	const styles = useStyles();
-	const { header, canSlideClosed, onHeightChange } = useHandle();
+	const { header, isHeaderVisible, canSlideClosed, onHeightChange } = useHandle();
 	const sheet = useBottomSheet();
 	return (
 		<View onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}>
 			<View style={styles.grabber} />
-			<SheetHeader
-				{...header}
-				onClose={() => {
-					Keyboard.dismiss();
-					if (canSlideClosed) sheet.forceClose();
-					else header.onClose();
-				}}
-			/>
+			{isHeaderVisible && (
+				<SheetHeader
+					{...header}
+					onClose={() => {
+						Keyboard.dismiss();
+						if (canSlideClosed) sheet.forceClose();
+						else header.onClose();
+					}}
+				/>
+			)}
 		</View>
 	);
 }

@@ -6,13 +6,13 @@ import { createThemedStyles } from "../theme.hooks";
 import type { SheetFrameProps } from "./bottom-sheet-frame.component";
 import { SheetHeader } from "./sheet-header.component";
 
-export function CenteredSheetFrame({ header, tall, children }: SheetFrameProps) {
+export function CenteredSheetFrame({ header, isHeaderVisible, tall, children }: SheetFrameProps) {
 	const styles = useStyles();
 	const insets = useSafeAreaInsets();
 	return (
 		<KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.container}>
 			<View style={[styles.panel, tall && styles.tall, { marginTop: insets.top + SPACING.xl }]}>
-				<SheetHeader {...header} />
+				{isHeaderVisible && <SheetHeader {...header} />}
 				{children}
 			</View>
 		</KeyboardAvoidingView>

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { SPACING, TOUCH_TARGET_SIZE } from "../../model/metrics.model";
+import { MAX_BAR_FONT_SCALE, SPACING, TOUCH_TARGET_SIZE } from "../../model/metrics.model";
 import { IconButton } from "../icon-button.component";
 import { Text } from "../text.component";
 
@@ -14,11 +14,23 @@ export function SheetHeader({ title, subtitle, onClose }: SheetHeaderProps) {
 	return (
 		<View style={styles.header}>
 			<View style={styles.titles}>
-				<Text role="heading" variant="heading" align="center" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+				<Text
+					role="heading"
+					variant="heading"
+					align="center"
+					numberOfLines={2}
+					maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+				>
 					{title}
 				</Text>
 				{subtitle !== undefined && (
-					<Text variant="secondary" color="textMuted" align="center" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+					<Text
+						variant="secondary"
+						color="textMuted"
+						align="center"
+						numberOfLines={2}
+						maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+					>
 						{subtitle}
 					</Text>
 				)}

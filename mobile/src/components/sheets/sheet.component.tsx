@@ -1,7 +1,9 @@
-import { type ReactNode, type Ref, useContext, useState } from "react";
-import { Keyboard, Pressable, ScrollView, StyleSheet, View } from "react-native";
-import { SPACING } from "../../model/metrics.model";
+import { type ReactNode, type RefObject, useContext, useState } from "react";
+import { Keyboard, Pressable, type ScrollView, StyleSheet, View } from "react-native";
+import { MAX_BAR_FONT_SCALE, SPACING } from "../../model/metrics.model";
+import { useIsHeightCompact, useKeyboardHeight } from "../available-height.hooks";
 import { useBackHandler } from "../back-handler.hooks";
+import { MaxFontScaleContext } from "../font-scale.hooks";
 import { Pane } from "../screen/pane.component";
 import { createThemedStyles, useWindowLayout } from "../theme.hooks";
 import { BottomSheetFrame } from "./bottom-sheet-frame.component";
@@ -9,16 +11,17 @@ import { CenteredSheetFrame } from "./centered-sheet-frame.component";
 import { DiscardPrompt } from "./discard-prompt.component";
 import type { SheetHeaderProps } from "./sheet-header.component";
 import { IsSheetVisibleContext } from "./sheet-host.component";
+import { SheetScrollView } from "./sheet-scroll-view.component";
 
 interface SheetProps extends SheetHeaderProps {
 	/** Takes the full height and leaves padding and scrolling to `children`, for a searchable list. */
 	tall?: boolean;
 	/** Makes every way of dismissing the sheet ask first. */
 	hasUnsavedInput?: boolean;
-	/** Pinned below the content. */
+	/** Pinned below the content. Where height is short, it scrolls with the content, or yields to the keyboard if `tall`. */
 	footer?: ReactNode;
 	/** The scroll view around `children`. Unset for a `tall` sheet. */
-	scrollRef?: Ref<ScrollView>;
+	scrollRef?: RefObject<ScrollView | null>;
 	children?: ReactNode;
 }
 
@@ -27,8 +30,13 @@ export function Sheet({ tall = false, hasUnsavedInput = false, footer, scrollRef
 	const styles = useStyles();
 	const Frame = useWindowLayout().hasTwoPanes ? CenteredSheetFrame : BottomSheetFrame;
 	const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+	const isCompact = useIsHeightCompact();
+	const isKeyboardOpen = useKeyboardHeight() > 0;
+	const isHeaderVisible = !(isCompact && isKeyboardOpen);
+	const isFooterPinned = !isCompact || isConfirmingDiscard || (tall && !isKeyboardOpen);
 
 	function requestClose(): void {
+		Keyboard.dismiss();
 		if (hasUnsavedInput) setIsConfirmingDiscard(true);
 		else header.onClose();
 	}
@@ -54,22 +62,26 @@ export function Sheet({ tall = false, hasUnsavedInput = false, footer, scrollRef
 				onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : requestClose())}
 				style={[StyleSheet.absoluteFill, styles.backdrop]}
 			/>
-			<Frame header={{ ...header, onClose: requestClose }} tall={tall} canSlideClosed={!hasUnsavedInput}>
+			<Frame
+				header={{ ...header, onClose: requestClose }}
+				isHeaderVisible={isHeaderVisible}
+				tall={tall}
+				canSlideClosed={!hasUnsavedInput}
+			>
 				<Pane innerEdges={["top", "right", "bottom", "left"]} gutter={SPACING.lg}>
 					{tall ? (
 						<View style={styles.tallContent}>{children}</View>
 					) : (
-						<ScrollView
-							ref={scrollRef}
-							keyboardShouldPersistTaps="handled"
-							alwaysBounceVertical={false}
-							style={styles.scroll}
-							contentContainerStyle={styles.content}
-						>
+						<SheetScrollView scrollRef={scrollRef} isKeyboardOpen={isKeyboardOpen}>
 							{children}
-						</ScrollView>
+							{!isFooterPinned && Boolean(footer) && <View style={styles.inlineFooter}>{footer}</View>}
+						</SheetScrollView>
 					)}
-					{Boolean(visibleFooter) && <View style={styles.footer}>{visibleFooter}</View>}
+					{isFooterPinned && Boolean(visibleFooter) && (
+						<View style={styles.pinnedFooter}>
+							<MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{visibleFooter}</MaxFontScaleContext>
+						</View>
+					)}
 				</Pane>
 			</Frame>
 		</View>
@@ -79,7 +91,6 @@ export function Sheet({ tall = false, hasUnsavedInput = false, footer, scrollRef
 const useStyles = createThemedStyles((colors) => ({
 	backdrop: { backgroundColor: colors.scrim },
 	tallContent: { flex: 1 },
-	scroll: { flexGrow: 0 },
-	content: { gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.sm },
-	footer: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.sm },
+	inlineFooter: { gap: SPACING.sm },
+	pinnedFooter: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.sm },
 }));

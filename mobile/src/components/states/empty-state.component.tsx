@@ -1,9 +1,12 @@
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { RADIUS, SPACING } from "../../model/metrics.model";
 import { Button, type ButtonProps } from "../button.component";
+import { useFontScale, useHasLargeText } from "../font-scale.hooks";
 import { Icon, type IconName } from "../icon.component";
 import { Text } from "../text.component";
 import { createThemedStyles, useWindowLayout } from "../theme.hooks";
+
+const MAX_TEXT_WIDTH = 340;
 
 interface EmptyStateProps {
 	icon: IconName;
@@ -14,24 +17,30 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, description, action }: EmptyStateProps) {
 	const styles = useStyles();
-	const { isShort } = useWindowLayout();
+	const hasLargeText = useHasLargeText();
+	const isCompact = useWindowLayout().isShort || hasLargeText;
+	const textStyle = { maxWidth: MAX_TEXT_WIDTH * useFontScale() };
 	return (
-		<View style={[styles.container, isShort && styles.short]}>
-			{!isShort && (
+		<ScrollView
+			alwaysBounceVertical={false}
+			keyboardShouldPersistTaps="handled"
+			contentContainerStyle={[styles.container, isCompact && styles.compact]}
+		>
+			{!isCompact && (
 				<View style={styles.circle}>
 					<Icon name={icon} size={36} />
 				</View>
 			)}
-			<Text variant="heading" align="center" style={styles.text}>
+			<Text variant="heading" align="center" style={textStyle}>
 				{title}
 			</Text>
 			{description !== undefined && (
-				<Text color="textMuted" align="center" style={styles.text}>
+				<Text color="textMuted" align="center" style={textStyle}>
 					{description}
 				</Text>
 			)}
 			{action && <Button style={styles.action} {...action} />}
-		</View>
+		</ScrollView>
 	);
 }
 
@@ -44,7 +53,7 @@ const useStyles = createThemedStyles((colors) => ({
 		paddingHorizontal: SPACING.xl,
 		paddingVertical: 2 * SPACING.xxl,
 	},
-	short: { paddingVertical: SPACING.lg },
+	compact: { paddingVertical: SPACING.lg },
 	circle: {
 		width: 80,
 		height: 80,
@@ -54,6 +63,5 @@ const useStyles = createThemedStyles((colors) => ({
 		justifyContent: "center",
 		backgroundColor: colors.primarySoft,
 	},
-	text: { maxWidth: 340 },
 	action: { marginTop: SPACING.md },
 }));

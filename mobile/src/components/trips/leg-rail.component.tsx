@@ -5,8 +5,9 @@ import Svg, { Line } from "react-native-svg";
 import { listStops, type Stop } from "../../model/itinerary.model";
 import { RADIUS, SPACING, TYPOGRAPHY } from "../../model/metrics.model";
 import { Card } from "../card.component";
+import { useFontScale } from "../font-scale.hooks";
 import { Icon } from "../icon.component";
-import { MAX_FONT_SCALE, Text } from "../text.component";
+import { Text } from "../text.component";
 import { createThemedStyles, useColors, useWindowLayout } from "../theme.hooks";
 import { LegStop } from "./leg-stop.component";
 
@@ -30,7 +31,7 @@ export function LegRail({ legs, before }: LegRailProps) {
 	const { gutter } = useWindowLayout();
 	const [cardWidth, setCardWidth] = useState(window.width - 2 * gutter);
 	const stops = useMemo(() => listStops(legs, before), [legs, before]);
-	const fontScale = Math.min(window.fontScale, MAX_FONT_SCALE);
+	const fontScale = useFontScale();
 	const timeColumnWidth = estimateTimeColumnWidth(stops) * fontScale;
 	const isStacked = cardWidth < MIN_LABELS_WIDTH * fontScale + timeColumnWidth;
 

@@ -43,9 +43,11 @@ export function TripCard({
 			{hasAccentEdge && <View style={styles.accentEdge} />}
 			<Touchable onPress={() => onPress()} style={styles.content}>
 				<View style={styles.tags}>
-					<Tag label={trip.code} />
-					{registration !== undefined && <Tag appearance="outline" label={registration} />}
-					<View style={styles.badge}>{badge}</View>
+					<View style={styles.identifiers}>
+						<Tag label={trip.code} />
+						{registration !== undefined && <Tag appearance="outline" label={registration} />}
+					</View>
+					{badge}
 				</View>
 				<View style={styles.summary}>
 					<RouteText route={trip.route} />
@@ -65,7 +67,13 @@ const useStyles = createThemedStyles((colors) => ({
 	selected: { borderColor: colors.primary },
 	accentEdge: { height: 4, backgroundColor: colors.accent },
 	content: { gap: 10, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-	tags: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.sm },
-	badge: { marginLeft: "auto" },
+	tags: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "center",
+		justifyContent: "space-between",
+		gap: SPACING.sm,
+	},
+	identifiers: { maxWidth: "100%", flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
 	summary: { gap: 2 },
 }));

@@ -1,12 +1,13 @@
 import { Children, type ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { useFontScale } from "../../components/font-scale.hooks";
 import { SPACING } from "../../model/metrics.model";
 
 const MIN_FIELD_WIDTH = 150;
 
 /** Fields of equal width. They stack when the system text size leaves too little room. */
 export function FieldRow({ children }: { children: ReactNode }) {
-	const { fontScale } = useWindowDimensions();
+	const fontScale = useFontScale();
 	return (
 		<View style={styles.row}>
 			{Children.map(children, (child) => (

@@ -4,9 +4,10 @@ import { STALE_VERSION_MESSAGE, type Trip } from "@crewlark/domain/trips/trip.sc
 import { useEffect } from "react";
 import { AccessibilityInfo, type StyleProp, View, type ViewStyle } from "react-native";
 import { Button } from "../../components/button.component";
+import { MaxFontScaleContext } from "../../components/font-scale.hooks";
 import { Text } from "../../components/text.component";
 import { createThemedStyles, useWindowLayout } from "../../components/theme.hooks";
-import { SPACING } from "../../model/metrics.model";
+import { MAX_BAR_FONT_SCALE, SPACING } from "../../model/metrics.model";
 
 interface StaleTripNoticeProps {
 	baseTrip: Trip;
@@ -33,15 +34,17 @@ export function StaleTripNotice({ baseTrip, latestTrip, onReload, style }: Stale
 
 	return (
 		<View role="alert" style={[styles.notice, { paddingHorizontal: gutter }, style]}>
-			<View style={styles.text}>
-				<Text weight="bold" color="warning">
-					{STALE_VERSION_MESSAGE}
-				</Text>
-				<Text variant="secondary" color="warning" numberOfLines={4}>
-					{`${description}.`}
-				</Text>
-			</View>
-			<Button appearance="outline" size="small" label="Reload" onPress={onReload} />
+			<MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+				<View style={styles.text}>
+					<Text weight="bold" color="warning">
+						{STALE_VERSION_MESSAGE}
+					</Text>
+					<Text variant="secondary" color="warning" numberOfLines={4}>
+						{`${description}.`}
+					</Text>
+				</View>
+				<Button appearance="outline" size="small" label="Reload" onPress={onReload} />
+			</MaxFontScaleContext>
 		</View>
 	);
 }

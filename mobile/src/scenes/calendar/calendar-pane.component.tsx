@@ -15,6 +15,7 @@ import {
 	type PageDirection,
 } from "../../model/calendar-dates.model";
 import { isWidePane } from "../../model/calendar-metrics.model";
+import { MAX_BAR_FONT_SCALE } from "../../model/metrics.model";
 import type { CalendarQuery } from "../../store/calendar/calendar-trips.hooks";
 import { useClock } from "../../store/clock.hooks";
 
@@ -47,7 +48,7 @@ export function CalendarPane({ query, onGoToDate, ...layoutProps }: CalendarPane
 				<CalendarControls
 					title={formatPageTitle(view, selectedDate, today)}
 					view={view}
-					isWide={isWidePane(width, fontScale)}
+					isWide={isWidePane(width, Math.min(fontScale, MAX_BAR_FONT_SCALE))}
 					onChangeView={setView}
 					onPage={turnPage}
 					onSelectToday={() => onGoToDate(today)}

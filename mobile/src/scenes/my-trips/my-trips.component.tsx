@@ -11,8 +11,8 @@ import { useNoticeCards } from "../../store/notifications/notice.hooks";
 import { InboxBell } from "../notifications/inbox-bell.component";
 import { NoticePane } from "../notifications/notice.component";
 import { TripDetailPane } from "../trips/trip-detail-pane.component";
+import { TripPlaceholder } from "../trips/trip-placeholder.component";
 import { useMessageAdmin } from "./message-admin.hooks";
-import { TripPlaceholder } from "./trip-placeholder.component";
 
 interface Selection {
 	kind: "trip" | "notice";

@@ -5,8 +5,8 @@ import { PastTripsLayout } from "../../layouts/my-trips/past-trips";
 import type { StackSceneProps } from "../../model/routes.model";
 import { useMyPastTrips } from "../../store/my-trips/my-trips.hooks";
 import { TripDetailPane } from "../trips/trip-detail-pane.component";
+import { TripPlaceholder } from "../trips/trip-placeholder.component";
 import { useMessageAdmin } from "./message-admin.hooks";
-import { TripPlaceholder } from "./trip-placeholder.component";
 
 export function PastTripsScene({ navigation }: StackSceneProps<"PastTrips">) {
 	const query = useMyPastTrips();

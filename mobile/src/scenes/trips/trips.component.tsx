@@ -1,20 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useState } from "react";
-import { Keyboard, StyleSheet } from "react-native";
-import { Button } from "../../components/button.component";
-import { ScreenHeader } from "../../components/screen/screen-header.component";
+import { Keyboard } from "react-native";
+import { HeaderAddButton, ScreenHeader } from "../../components/screen/screen-header.component";
 import { Screen } from "../../components/screen/screen.component";
 import { SplitView, useDetailSelection } from "../../components/screen/split-view.component";
-import { EmptyState } from "../../components/states/empty-state.component";
 import { TripListLayout, type TripSelection } from "../../layouts/trips/trip-list";
 import { TripFilterBar } from "../../layouts/trips/trip-list/extra/trip-filter-bar.component";
 import { TripListEmptyState } from "../../layouts/trips/trip-list/extra/trip-list-empty-state.component";
-import { SPACING } from "../../model/metrics.model";
 import { DEFAULT_TRIP_FILTERS } from "../../model/trip-list.model";
 import { useSession } from "../../store/session/session.hooks";
 import { useAttentionCount, useTripList } from "../../store/trips/trip-list.hooks";
 import { InboxBell } from "../notifications/inbox-bell.component";
 import { TripDetailPane } from "./trip-detail-pane.component";
+import { TripPlaceholder } from "./trip-placeholder.component";
 
 export function TripsScene() {
 	const navigation = useNavigation();
@@ -31,7 +29,7 @@ export function TripsScene() {
 		<ScreenHeader
 			title="Trips"
 			leading={<InboxBell />}
-			actions={<Button size="small" icon="add" label="New trip" onPress={openEditor} style={styles.newTripButton} />}
+			actions={<HeaderAddButton label="New trip" onPress={openEditor} />}
 		/>
 	);
 
@@ -61,9 +59,7 @@ export function TripsScene() {
 				</Screen>
 			}
 			detail={selection && <TripDetailPane key={selectionKey} {...selection} onClose={closeDetail} />}
-			placeholder={
-				<EmptyState icon="map-outline" title="No trip selected" description="A trip’s legs and crew show here." />
-			}
+			placeholder={<TripPlaceholder />}
 			onCloseDetail={closeDetail}
 		/>
 	);
@@ -88,5 +84,3 @@ function useTripSelection() {
 	);
 	return { selection, selectionKey, selectTrip, closeDetail };
 }
-
-const styles = StyleSheet.create({ newTripButton: { marginRight: SPACING.md } });

@@ -1,16 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { StyleSheet } from "react-native";
 import { Banner } from "../../components/banner.component";
-import { Button } from "../../components/button.component";
-import { ScreenHeader } from "../../components/screen/screen-header.component";
+import { HeaderAddButton, ScreenHeader } from "../../components/screen/screen-header.component";
 import { Screen } from "../../components/screen/screen.component";
 import { SplitView, useDetailSelection } from "../../components/screen/split-view.component";
 import { EmptyState } from "../../components/states/empty-state.component";
 import { UserListLayout } from "../../layouts/users/user-list";
 import { InviteUserSheet } from "../../layouts/users/user-list/extra/invite-user-sheet.component";
 import { UserFilterBar } from "../../layouts/users/user-list/extra/user-filter-bar.component";
-import { SPACING } from "../../model/metrics.model";
 import { formatCount } from "../../model/plural.model";
 import type { UserFilters } from "../../model/user-filters.model";
 import { useDeletionRequestCount } from "../../store/users/deletion-request-count.hooks";
@@ -56,12 +53,7 @@ function UserListPane({
 		<Screen
 			background="surface"
 			header={
-				<ScreenHeader
-					title="Users"
-					actions={
-						<Button size="small" icon="add" label="Invite" style={styles.invite} onPress={() => setIsInviting(true)} />
-					}
-				/>
+				<ScreenHeader title="Users" actions={<HeaderAddButton label="Invite" onPress={() => setIsInviting(true)} />} />
 			}
 			toolbar={
 				<UserFilterBar
@@ -92,5 +84,3 @@ function UserListPane({
 		</Screen>
 	);
 }
-
-const styles = StyleSheet.create({ invite: { marginRight: SPACING.md } });

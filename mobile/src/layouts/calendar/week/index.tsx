@@ -1,10 +1,10 @@
 import type { TripSummary } from "@crewlark/domain/trips/trip.schema";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useRef } from "react";
-import { useWindowDimensions } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CalendarLegend } from "../../../components/calendar/calendar-legend.component";
+import { useFontScale } from "../../../components/font-scale.hooks";
 import { usePullToRefresh } from "../../../components/screen/pull-to-refresh.hooks";
 import { EmptyState } from "../../../components/states/empty-state.component";
 import { Skeleton } from "../../../components/states/skeleton.component";
@@ -26,7 +26,7 @@ export function WeekLayout({
 	onOpenTrip,
 	onRefresh,
 }: CalendarLayoutProps) {
-	const { fontScale } = useWindowDimensions();
+	const fontScale = useFontScale();
 	const { bottom } = useSafeAreaInsets();
 	const isMotionReduced = useReducedMotion();
 	const listRef = useRef<FlashListRef<TripSummary>>(null);

@@ -1,10 +1,11 @@
 import type { Notice } from "@crewlark/domain/notifications/notice.schema";
 import { formatDateTimeWithZone } from "@crewlark/domain/time/time-format";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Button } from "../../../components/button.component";
 import { Text } from "../../../components/text.component";
 import { showErrorToast } from "../../../components/toast.component";
 import { TripCard } from "../../../components/trips/trip-card.component";
+import { WrappingRow } from "../../../components/wrapping-row.component";
 import { SPACING } from "../../../model/metrics.model";
 import { formatNoticeDates } from "../../../model/notice.model";
 import { useClock } from "../../../store/clock.hooks";
@@ -29,31 +30,30 @@ export function NoticeCard({ notice, selected, onPress }: { notice: Notice; sele
 			selected={selected}
 			onPress={onPress}
 			footer={
-				<View style={[styles.footer, { backgroundColor: colors.tint }]}>
-					<Text variant="secondary" weight="semibold" style={[styles.time, { color: colors.text }]}>
+				<WrappingRow
+					style={[styles.footer, { backgroundColor: colors.tint }]}
+					trailing={
+						<Button
+							appearance="ghost"
+							size="small"
+							label="Dismiss"
+							disabled={isOffline}
+							loading={dismissNotice.isPending && dismissNotice.variables === notice.id}
+							onPress={() => dismissNotice.mutate(notice.id, { onError: showErrorToast })}
+							style={styles.dismissButton}
+						/>
+					}
+				>
+					<Text variant="secondary" weight="semibold" style={{ color: colors.text }}>
 						{`${label} ${formatDateTimeWithZone(notice.createdAt, timeZone)}`}
 					</Text>
-					<Button
-						appearance="ghost"
-						size="small"
-						label="Dismiss"
-						disabled={isOffline}
-						loading={dismissNotice.isPending && dismissNotice.variables === notice.id}
-						onPress={() => dismissNotice.mutate(notice.id, { onError: showErrorToast })}
-					/>
-				</View>
+				</WrappingRow>
 			}
 		/>
 	);
 }
 
 const styles = StyleSheet.create({
-	footer: {
-		flexDirection: "row",
-		alignItems: "center",
-		paddingLeft: SPACING.lg,
-		paddingRight: SPACING.xs,
-		paddingVertical: 2,
-	},
-	time: { flex: 1 },
+	footer: { columnGap: 0, paddingLeft: SPACING.lg, paddingRight: SPACING.xs, paddingVertical: 2 },
+	dismissButton: { marginLeft: "auto" },
 });

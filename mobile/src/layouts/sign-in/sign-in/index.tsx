@@ -5,6 +5,7 @@ import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { BrandMark } from "../../../components/brand/brand-mark.component";
 import { RouteArc } from "../../../components/brand/route-arc.component";
+import { useHasLargeText } from "../../../components/font-scale.hooks";
 import { Text } from "../../../components/text.component";
 import { createThemedStyles, useWindowLayout } from "../../../components/theme.hooks";
 import { SPACING } from "../../../model/metrics.model";
@@ -18,6 +19,7 @@ export function SignInLayout({ children }: { children: ReactNode }) {
 	const { hasTwoPanes, isShort } = useWindowLayout();
 	const isTall = useWindowDimensions().height >= 800;
 	const isSideBySide = hasTwoPanes || isShort;
+	const hasTagline = !useHasLargeText() || isSideBySide;
 
 	return (
 		<View style={[styles.screen, { paddingTop: insets.top }]}>
@@ -32,13 +34,17 @@ export function SignInLayout({ children }: { children: ReactNode }) {
 				<View style={[styles.grow, isSideBySide && styles.row]}>
 					<View style={[styles.panel, isSideBySide && styles.half]}>
 						<BrandMark size={isTall ? 128 : 96} onBrand />
-						<Text variant="display" color="onBrand" maxFontSizeMultiplier={1.3}>
+						<Text variant="display" color="onBrand">
 							Crewlark
 						</Text>
-						<Text color="onBrandMuted" align="center" style={styles.tagline}>
-							The right crew for every trip
-						</Text>
-						<RouteArc width={280} height={isTall ? 52 : 36} />
+						{hasTagline && (
+							<>
+								<Text color="onBrandMuted" align="center" style={styles.tagline}>
+									The right crew for every trip
+								</Text>
+								<RouteArc width={280} height={isTall ? 52 : 36} />
+							</>
+						)}
 					</View>
 					<View
 						style={[

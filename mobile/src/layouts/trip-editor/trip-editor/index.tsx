@@ -3,9 +3,11 @@ import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useIsHeightCompact } from "../../../components/available-height.hooks";
 import { FormTextField } from "../../../components/fields/form-text-field.component";
+import { MaxFontScaleContext } from "../../../components/font-scale.hooks";
 import { createThemedStyles, useWindowLayout } from "../../../components/theme.hooks";
-import { MAX_CONTENT_WIDTH, MAX_SHEET_WIDTH, SPACING } from "../../../model/metrics.model";
+import { MAX_BAR_FONT_SCALE, MAX_CONTENT_WIDTH, MAX_SHEET_WIDTH, SPACING } from "../../../model/metrics.model";
 import type { TripForm } from "../../../store/trip-editor/trip-form.hooks";
 import { AircraftFields } from "./extra/aircraft-fields.component";
 import { useScrollToError } from "./extra/scroll-to-error.hooks";
@@ -21,7 +23,7 @@ interface TripEditorLayoutProps {
 	isSaving: boolean;
 	/** Each increment scrolls to the first error. */
 	rejectionCount: number;
-	/** Pinned below the form in this order, and kept above the keyboard. */
+	/** Pinned below the form in this order, and kept above the keyboard where the height allows. */
 	warnings: ReactNode;
 	status: ReactNode;
 	buttons: ReactNode;
@@ -39,6 +41,7 @@ export function TripEditorLayout({
 	const styles = useStyles();
 	const { gutter, hasTwoPanes } = useWindowLayout();
 	const { bottom } = useSafeAreaInsets();
+	const isCompact = useIsHeightCompact();
 	const [footerHeight, setFooterHeight] = useState(0);
 	const { scrollViewRef, contentRef, registerSection } = useScrollToError(form, rejectionCount);
 
@@ -46,7 +49,7 @@ export function TripEditorLayout({
 		<>
 			<KeyboardAwareScrollView
 				ref={scrollViewRef}
-				bottomOffset={footerHeight - bottom + SPACING.xl}
+				bottomOffset={(isCompact ? 0 : footerHeight - bottom) + SPACING.xl}
 				keyboardShouldPersistTaps="handled"
 				// An edit made during a save would not be part of it.
 				style={isSaving && styles.inert}
@@ -81,21 +84,24 @@ export function TripEditorLayout({
 				</View>
 			</KeyboardAwareScrollView>
 			<KeyboardStickyView
+				enabled={!isCompact}
 				offset={{ opened: bottom }}
 				onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
 				style={[styles.footer, { paddingBottom: bottom }]}
 			>
-				{warnings}
-				{buttons ? (
-					<View style={[styles.buttonBar, { paddingHorizontal: gutter }]}>
-						<View style={styles.buttonBarContent}>
-							{status}
-							{buttons}
+				<MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+					{warnings}
+					{buttons ? (
+						<View style={[styles.buttonBar, { paddingHorizontal: gutter }]}>
+							<View style={styles.buttonBarContent}>
+								{status}
+								{buttons}
+							</View>
 						</View>
-					</View>
-				) : (
-					status
-				)}
+					) : (
+						status
+					)}
+				</MaxFontScaleContext>
 			</KeyboardStickyView>
 		</>
 	);

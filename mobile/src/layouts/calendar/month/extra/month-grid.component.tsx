@@ -1,6 +1,7 @@
 import { useMemo } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Calendar } from "react-native-calendars";
+import { useFontScale } from "../../../../components/font-scale.hooks";
 import { FIRST_WEEKDAY, getMonthStart } from "../../../../model/calendar-dates.model";
 import { computeGridMetrics } from "../../../../model/calendar-metrics.model";
 import { layOutMonth } from "../../../../model/calendar-month.model";
@@ -22,7 +23,7 @@ export function MonthGrid({
 	onSelectDate,
 	onOpenTrip,
 }: CalendarLayoutProps & { minHeight: number }) {
-	const { fontScale } = useWindowDimensions();
+	const fontScale = useFontScale();
 	const monthStart = getMonthStart(selectedDate);
 	const metrics = useMemo(() => computeGridMetrics(width, fontScale), [width, fontScale]);
 	const { daysByDate, bars } = useMemo(

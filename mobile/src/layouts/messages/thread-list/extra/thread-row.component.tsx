@@ -6,6 +6,7 @@ import { CountBadge } from "../../../../components/count-badge.component";
 import { Text } from "../../../../components/text.component";
 import { createThemedStyles } from "../../../../components/theme.hooks";
 import { Touchable } from "../../../../components/touchable.component";
+import { WrappingRow } from "../../../../components/wrapping-row.component";
 import { formatLastMessageTime } from "../../../../model/message-time.model";
 import { SPACING } from "../../../../model/metrics.model";
 import { getThreadPreview } from "../../../../model/thread-preview.model";
@@ -52,22 +53,26 @@ export function ThreadRow({ thread, isSelected, onPress }: ThreadRowProps) {
 		>
 			<Avatar name={contractorName} size={48} />
 			<View style={styles.body}>
-				<View style={styles.titleLine}>
-					<Text weight={isUnread ? "bold" : "semibold"} numberOfLines={1} style={styles.text}>
+				<WrappingRow
+					style={styles.titleLine}
+					trailing={
+						<Text variant="tag" weight={isUnread ? "bold" : "regular"} color={isUnread ? "primary" : "textMuted"}>
+							{time}
+						</Text>
+					}
+				>
+					<Text weight={isUnread ? "bold" : "semibold"} numberOfLines={1} style={styles.name}>
 						{contractorName}
 						<Text variant="secondary" color="textMuted">{` · ${roleLabel}`}</Text>
 					</Text>
-					<Text variant="tag" weight={isUnread ? "bold" : "regular"} color={isUnread ? "primary" : "textMuted"}>
-						{time}
-					</Text>
-				</View>
+				</WrappingRow>
 				<View style={styles.previewLine}>
 					<Text
 						variant="secondary"
 						weight={isUnread ? "semibold" : "regular"}
 						color={isUnread ? "text" : "textMuted"}
 						numberOfLines={2}
-						style={styles.text}
+						style={styles.preview}
 					>
 						{preview.label !== null && (
 							<Text
@@ -96,7 +101,8 @@ const useStyles = createThemedStyles((colors) => ({
 	},
 	selected: { backgroundColor: colors.primarySoft },
 	body: { flex: 1, gap: 2 },
-	titleLine: { flexDirection: "row", alignItems: "baseline", gap: SPACING.sm },
+	titleLine: { alignItems: "baseline" },
+	name: { textAlign: "left" },
 	previewLine: { flexDirection: "row", alignItems: "flex-start", gap: SPACING.md },
-	text: { flex: 1, textAlign: "left" },
+	preview: { flex: 1, textAlign: "left" },
 }));

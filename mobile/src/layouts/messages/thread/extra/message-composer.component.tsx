@@ -1,10 +1,11 @@
-import { type Ref, useState } from "react";
+import { type Ref, useContext, useState } from "react";
 import { type TextInput as NativeTextInput, StyleSheet, View } from "react-native";
 import { TextInput } from "../../../../components/fields/text-input.component";
+import { MaxFontScaleContext, SystemFontScaleContext } from "../../../../components/font-scale.hooks";
 import { IconButton } from "../../../../components/icon-button.component";
 import { Text } from "../../../../components/text.component";
 import { createThemedStyles, useWindowLayout } from "../../../../components/theme.hooks";
-import { SPACING, TOUCH_TARGET_SIZE, TYPOGRAPHY } from "../../../../model/metrics.model";
+import { MAX_FONT_SCALE, SPACING, TOUCH_TARGET_SIZE, TYPOGRAPHY } from "../../../../model/metrics.model";
 import { useMessageDraft } from "../../../../store/messages/message-draft.hooks";
 import type { Conversation } from "../../../../store/messages/thread.hooks";
 
@@ -26,6 +27,9 @@ interface MessageComposerProps {
 export function MessageComposer({ conversation, tripCode, inputRef, onSend }: MessageComposerProps) {
 	const styles = useStyles();
 	const { isShort } = useWindowLayout();
+	// The draft is content, so it scales fully, unlike the rest of a footer.
+	const fontScale = Math.min(useContext(SystemFontScaleContext), MAX_FONT_SCALE);
+	const maxLineCount = Math.round((isShort ? SHORT_WINDOW_MAX_LINE_COUNT : MAX_LINE_COUNT) / fontScale);
 	const { draft, canSend, counter, errorMessage, setDraft, sendDraft } = useMessageDraft(conversation, tripCode);
 	const [isFocused, setIsFocused] = useState(false);
 	const hasError = errorMessage !== null;
@@ -44,25 +48,27 @@ export function MessageComposer({ conversation, tripCode, inputRef, onSend }: Me
 			)}
 			<View style={styles.row}>
 				<View style={[styles.field, isFocused && styles.focused, hasError && styles.invalid]}>
-					{/* This invisible copy of the draft sizes the field to whole lines at any system text size. */}
-					<View aria-hidden style={styles.sizer}>
-						<Text variant="input" numberOfLines={isShort ? SHORT_WINDOW_MAX_LINE_COUNT : MAX_LINE_COUNT}>
-							{draft + ZERO_WIDTH_SPACE}
-						</Text>
-					</View>
-					<TextInput
-						ref={inputRef}
-						multiline
-						aria-label="Message"
-						placeholder="Message"
-						autoFocus={tripCode !== undefined}
-						value={draft}
-						onChangeText={setDraft}
-						onFocus={() => setIsFocused(true)}
-						onBlur={() => setIsFocused(false)}
-						disableFullscreenUI
-						style={[StyleSheet.absoluteFill, styles.input]}
-					/>
+					<MaxFontScaleContext value={MAX_FONT_SCALE}>
+						{/* This invisible copy of the draft sizes the field to whole lines at any system text size. */}
+						<View aria-hidden style={styles.sizer}>
+							<Text variant="input" numberOfLines={maxLineCount}>
+								{draft + ZERO_WIDTH_SPACE}
+							</Text>
+						</View>
+						<TextInput
+							ref={inputRef}
+							multiline
+							aria-label="Message"
+							placeholder="Message"
+							autoFocus={tripCode !== undefined}
+							value={draft}
+							onChangeText={setDraft}
+							onFocus={() => setIsFocused(true)}
+							onBlur={() => setIsFocused(false)}
+							disableFullscreenUI
+							style={[StyleSheet.absoluteFill, styles.input]}
+						/>
+					</MaxFontScaleContext>
 				</View>
 				<IconButton
 					appearance="filled"

@@ -1,7 +1,6 @@
-import { StyleSheet, View } from "react-native";
 import { Button } from "../../../../components/button.component";
 import { Text } from "../../../../components/text.component";
-import { SPACING } from "../../../../model/metrics.model";
+import { WrappingRow } from "../../../../components/wrapping-row.component";
 import type { ResponsePrompt } from "../../../../model/my-trips.model";
 import { useIsOffline } from "../../../../store/session/session.hooks";
 
@@ -14,29 +13,22 @@ interface AcceptedResponsesProps {
 export function AcceptedResponses({ prompt, onDecline, onMessageAdmin }: AcceptedResponsesProps) {
 	const isOffline = useIsOffline();
 	const isLocked = prompt.kind === "locked";
+	const button = isLocked ? (
+		<Button appearance="outline" size="small" label="Message admin" onPress={onMessageAdmin} />
+	) : (
+		<Button appearance="outline" size="small" label="Decline" disabled={isOffline} onPress={onDecline} />
+	);
 
 	return (
-		<View style={styles.row}>
-			<View style={styles.hints}>
+		<WrappingRow trailing={button}>
+			<Text variant="tag" weight="regular" color="textMuted">
+				{prompt.hint}
+			</Text>
+			{isOffline && !isLocked && (
 				<Text variant="tag" weight="regular" color="textMuted">
-					{prompt.hint}
+					You’re offline. Reconnect to decline.
 				</Text>
-				{isOffline && !isLocked && (
-					<Text variant="tag" weight="regular" color="textMuted">
-						You’re offline. Reconnect to decline.
-					</Text>
-				)}
-			</View>
-			{isLocked ? (
-				<Button appearance="outline" size="small" label="Message admin" onPress={onMessageAdmin} />
-			) : (
-				<Button appearance="outline" size="small" label="Decline" disabled={isOffline} onPress={onDecline} />
 			)}
-		</View>
+		</WrappingRow>
 	);
 }
-
-const styles = StyleSheet.create({
-	row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.sm },
-	hints: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
-});

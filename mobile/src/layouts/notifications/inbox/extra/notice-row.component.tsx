@@ -1,18 +1,23 @@
 import type { Notice } from "@crewlark/domain/notifications/notice.schema";
 import { formatTime } from "@crewlark/domain/time/time-format";
 import { View } from "react-native";
+import { useFontScale } from "../../../../components/font-scale.hooks";
 import { Text } from "../../../../components/text.component";
 import { createThemedStyles } from "../../../../components/theme.hooks";
 import { Touchable } from "../../../../components/touchable.component";
+import { WrappingRow } from "../../../../components/wrapping-row.component";
 import { RADIUS, SPACING } from "../../../../model/metrics.model";
 import { preventBreaksInFacts } from "../../../../model/notice.model";
 import { useClock } from "../../../../store/clock.hooks";
 import { DeliveryText } from "../../delivery-status/extra/delivery-text.component";
 import { NoticeKindIcon } from "../../notice-kind";
 
+const MAX_LINE_COUNT = 3;
+
 export function NoticeRow({ notice, selected, onPress }: { notice: Notice; selected: boolean; onPress: () => void }) {
 	const styles = useStyles();
 	const { timeZone } = useClock();
+	const maxLineCount = Math.ceil(MAX_LINE_COUNT * useFontScale());
 	const isUnread = notice.openedAt === null;
 	return (
 		<Touchable onPress={() => onPress()} style={[styles.row, selected && styles.selected]}>
@@ -21,15 +26,19 @@ export function NoticeRow({ notice, selected, onPress }: { notice: Notice; selec
 				{isUnread && <View role="img" aria-label="Unread" style={styles.unreadDot} />}
 			</View>
 			<View style={styles.body}>
-				<View style={styles.titleLine}>
-					<Text weight={isUnread ? "bold" : "regular"} numberOfLines={3} style={styles.title}>
+				<WrappingRow
+					style={styles.titleLine}
+					trailing={
+						<Text variant="secondary" weight={isUnread ? "bold" : "regular"} color={isUnread ? "primary" : "textMuted"}>
+							{formatTime(notice.createdAt, timeZone)}
+						</Text>
+					}
+				>
+					<Text weight={isUnread ? "bold" : "regular"} numberOfLines={maxLineCount}>
 						{notice.title}
 					</Text>
-					<Text variant="secondary" weight={isUnread ? "bold" : "regular"} color={isUnread ? "primary" : "textMuted"}>
-						{formatTime(notice.createdAt, timeZone)}
-					</Text>
-				</View>
-				<Text variant="secondary" color={isUnread ? "text" : "textMuted"} numberOfLines={3}>
+				</WrappingRow>
+				<Text variant="secondary" color={isUnread ? "text" : "textMuted"} numberOfLines={maxLineCount}>
 					{notice.trip ? preventBreaksInFacts(notice.body) : notice.body}
 				</Text>
 				<DeliveryText delivery={notice.delivery} />
@@ -59,6 +68,5 @@ const useStyles = createThemedStyles((colors) => ({
 		backgroundColor: colors.primary,
 	},
 	body: { flex: 1, gap: 2 },
-	titleLine: { flexDirection: "row", alignItems: "baseline", gap: SPACING.sm },
-	title: { flex: 1 },
+	titleLine: { alignItems: "baseline" },
 }));

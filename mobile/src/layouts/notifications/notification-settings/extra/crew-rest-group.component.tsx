@@ -8,6 +8,7 @@ import { StyleSheet, View } from "react-native";
 import { Banner } from "../../../../components/banner.component";
 import { Button } from "../../../../components/button.component";
 import { CardGroup } from "../../../../components/card.component";
+import { useHasLargeText } from "../../../../components/font-scale.hooks";
 import { ListRow } from "../../../../components/list-row.component";
 import { usePlatformComponents } from "../../../../components/platform-components";
 import { SwitchRow } from "../../../../components/toggle-rows.component";
@@ -19,6 +20,10 @@ export function CrewRestGroup(props: PrefsSectionProps) {
 	const { prefs, disabled, onChange } = props;
 	const { now, timeZone } = useClock();
 	const pauseEnd = findPauseEnd(prefs, now);
+	const hasLargeText = useHasLargeText();
+	const resumeButton = (
+		<Button size="small" label="Resume" disabled={disabled} onPress={() => onChange({ pausedUntil: null })} />
+	);
 	return (
 		<CardGroup>
 			{pauseEnd ? (
@@ -27,10 +32,10 @@ export function CrewRestGroup(props: PrefsSectionProps) {
 						icon="pause-circle"
 						title="Paused for crew rest"
 						description={`Until ${formatDateTimeWithZone(pauseEnd, timeZone)}`}
-						trailing={
-							<Button size="small" label="Resume" disabled={disabled} onPress={() => onChange({ pausedUntil: null })} />
-						}
-					/>
+						trailing={!hasLargeText && resumeButton}
+					>
+						{hasLargeText && <View style={styles.stackedButton}>{resumeButton}</View>}
+					</ListRow>
 					<Banner flush message={formatQuietStatus(prefs, now)} />
 				</View>
 			) : (
@@ -99,5 +104,6 @@ const styles = StyleSheet.create({
 		paddingHorizontal: SPACING.lg,
 		paddingBottom: SPACING.lg,
 	},
+	stackedButton: { marginTop: SPACING.sm },
 	option: { flexGrow: 1, minWidth: 64 },
 });

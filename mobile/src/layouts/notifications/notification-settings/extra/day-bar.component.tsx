@@ -1,6 +1,7 @@
 import { listDaySegments, MINUTES_PER_DAY, type QuietWindow } from "@crewlark/domain/notifications/quiet-hours";
 import { useState } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
+import { useFontScale } from "../../../../components/font-scale.hooks";
 import { Icon } from "../../../../components/icon.component";
 import { Text } from "../../../../components/text.component";
 import { createThemedStyles } from "../../../../components/theme.hooks";
@@ -19,7 +20,7 @@ const SEGMENT_APPEARANCES = {
 export function DayBar({ quietWindow }: { quietWindow: QuietWindow }) {
 	const styles = useStyles();
 	const [barWidth, setBarWidth] = useState(0);
-	const labelScale = Math.min(useWindowDimensions().fontScale, MAX_LABEL_SCALE);
+	const labelScale = Math.min(useFontScale(), MAX_LABEL_SCALE);
 	const tickWidth = TICK_WIDTH * labelScale;
 	const ticks = barWidth > 0 ? computeDayBarTicks(quietWindow, barWidth, tickWidth) : [];
 

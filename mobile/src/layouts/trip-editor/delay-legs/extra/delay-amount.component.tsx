@@ -1,8 +1,9 @@
 import { formatDuration, MINUTE_MS } from "@crewlark/domain/time/duration";
 import { useState } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { FieldError } from "../../../../components/fields/field-frame.component";
 import { TextField } from "../../../../components/fields/text-field.component";
+import { useHasLargeText } from "../../../../components/font-scale.hooks";
 import { SegmentedControl } from "../../../../components/segmented-control.component";
 import { Text } from "../../../../components/text.component";
 import { createThemedStyles } from "../../../../components/theme.hooks";
@@ -12,7 +13,6 @@ import { RADIUS, SPACING } from "../../../../model/metrics.model";
 import { FieldRow } from "../../field-row.component";
 
 const PRESETS_MS = [15, 30, 60, 120, 180, 360, 1440].map((minutes) => minutes * MINUTE_MS);
-const LARGE_FONT_SCALE = 1.2;
 const UNITS = [
 	{ name: "hours", label: "Hours" },
 	{ name: "minutes", label: "Minutes" },
@@ -83,7 +83,7 @@ export function DelayAmount({ delayMs, onChange }: { delayMs: number; onChange: 
 /** One cell of a grid with four columns, or two with large system text. */
 function AmountOption({ label, selected, onPress }: { label: string; selected: boolean; onPress: () => void }) {
 	const styles = useStyles();
-	const flexBasis = useWindowDimensions().fontScale > LARGE_FONT_SCALE ? "40%" : "21%";
+	const flexBasis = useHasLargeText() ? "40%" : "21%";
 	return (
 		<Touchable
 			role="radio"

@@ -1,7 +1,8 @@
 import { formatZoneCity } from "@crewlark/domain/time/time-format";
 import { useState } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Card } from "../../../../components/card.component";
+import { useFontScale } from "../../../../components/font-scale.hooks";
 import { ListRow } from "../../../../components/list-row.component";
 import { type SearchOption, SearchSheet } from "../../../../components/sheets/search-sheet.component";
 import { createSheet } from "../../../../components/sheets/sheet-host.component";
@@ -131,7 +132,7 @@ export const AirportSheet = createSheet(function AirportSheet({
 });
 
 function AirportCode({ code }: { code: string }) {
-	const { fontScale } = useWindowDimensions();
+	const fontScale = useFontScale();
 	return (
 		<Text variant="input" weight="bold" color="primary" style={{ minWidth: CODE_COLUMN_WIDTH * fontScale }}>
 			{code}

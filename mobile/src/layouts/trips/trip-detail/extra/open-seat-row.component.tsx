@@ -2,6 +2,7 @@ import { checkSeatOffer } from "@crewlark/domain/assignments/assignment-actions"
 import { formatSeat } from "@crewlark/domain/trips/crew-fill";
 import { CREW_TYPE_LABELS, type CrewType } from "@crewlark/domain/users/user.schema";
 import { View } from "react-native";
+import { useHasLargeText } from "../../../../components/font-scale.hooks";
 import { Icon } from "../../../../components/icon.component";
 import { Text } from "../../../../components/text.component";
 import { createThemedStyles } from "../../../../components/theme.hooks";
@@ -21,7 +22,13 @@ export function OpenSeatRow(props: OpenSeatRowProps) {
 	const styles = useStyles();
 	const { now } = useClock();
 	const isOffline = useIsOffline();
+	const hasLargeText = useHasLargeText();
 	const action = findSeatAction(props, now);
+	const actionLabel = action && !isOffline && (
+		<Text variant="secondary" weight="bold" color="primary">
+			{action.label}
+		</Text>
+	);
 	const seat = (
 		<>
 			<View style={[styles.circle, styles.emptyAvatar]}>
@@ -34,6 +41,7 @@ export function OpenSeatRow(props: OpenSeatRowProps) {
 				<Text variant="secondary" color="textMuted">
 					{action && isOffline ? "Open seat · reconnect to fill it" : "Open seat"}
 				</Text>
+				{hasLargeText && actionLabel}
 			</View>
 		</>
 	);
@@ -47,11 +55,7 @@ export function OpenSeatRow(props: OpenSeatRowProps) {
 			style={styles.row}
 		>
 			{seat}
-			{!isOffline && (
-				<Text variant="secondary" weight="bold" color="primary">
-					{action.label}
-				</Text>
-			)}
+			{!hasLargeText && actionLabel}
 			<View style={[styles.circle, isOffline ? styles.disabledAction : styles.action]}>
 				<Icon name="add" size={22} color={isOffline ? "textMuted" : "onPrimary"} />
 			</View>

@@ -5,6 +5,7 @@ import { Icon } from "../../../../components/icon.component";
 import { Text } from "../../../../components/text.component";
 import { createThemedStyles } from "../../../../components/theme.hooks";
 import { Touchable } from "../../../../components/touchable.component";
+import { WrappingRow } from "../../../../components/wrapping-row.component";
 import { SPACING } from "../../../../model/metrics.model";
 import { findCrewTypeToAssign } from "../../../../model/trip-list.model";
 import { useClock } from "../../../../store/clock.hooks";
@@ -26,14 +27,20 @@ export function AttentionFooter({ trip, isReadOnly, onPress }: AttentionFooterPr
 	return (
 		<Touchable onPress={() => onPress(assignCrewType)} style={styles.footer}>
 			<Icon name="alert-circle" size={16} color="warning" />
-			<Text variant="secondary" weight="semibold" color="warning" style={styles.reason}>
-				{describeAttentionReason(reason)}
-			</Text>
-			{otherReasons.length > 0 && (
-				<Text variant="secondary" color="textMuted">
-					{`+${otherReasons.length} more`}
+			<WrappingRow
+				style={styles.reason}
+				trailing={
+					otherReasons.length > 0 && (
+						<Text variant="secondary" color="textMuted">
+							{`+${otherReasons.length} more`}
+						</Text>
+					)
+				}
+			>
+				<Text variant="secondary" weight="semibold" color="warning">
+					{describeAttentionReason(reason)}
 				</Text>
-			)}
+			</WrappingRow>
 			<Icon name="chevron-forward" size={16} />
 		</Touchable>
 	);

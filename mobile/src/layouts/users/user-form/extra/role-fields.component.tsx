@@ -6,9 +6,10 @@ import {
 	ROLE_LABELS,
 } from "@crewlark/domain/users/user.schema";
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Chip } from "../../../../components/chip.component";
 import { FieldError } from "../../../../components/fields/field-frame.component";
+import { useFontScale } from "../../../../components/font-scale.hooks";
 import { SegmentedControl } from "../../../../components/segmented-control.component";
 import { Text } from "../../../../components/text.component";
 import { SPACING } from "../../../../model/metrics.model";
@@ -46,7 +47,7 @@ export function RoleField({ value, error, onChange }: ChoiceFieldProps<Role>) {
 }
 
 export function CrewTypeField({ value, error, onChange }: ChoiceFieldProps<CrewType | null | undefined>) {
-	const { fontScale } = useWindowDimensions();
+	const fontScale = useFontScale();
 	return (
 		<ChoiceFrame label="Crew type" error={error}>
 			<View role="radiogroup" aria-label="Crew type" style={styles.chips}>

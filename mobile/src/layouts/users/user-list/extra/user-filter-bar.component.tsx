@@ -1,10 +1,7 @@
 import { CREW_TYPE_LABELS, CREW_TYPES, ROLE_LABELS, ROLES } from "@crewlark/domain/users/user.schema";
-import { StyleSheet, View } from "react-native";
 import { Chip, ChipBar } from "../../../../components/chip.component";
-import { SearchField } from "../../../../components/fields/search-field.component";
 import { FilterChip } from "../../../../components/filter-chip.component";
-import { useWindowLayout } from "../../../../components/theme.hooks";
-import { SPACING } from "../../../../model/metrics.model";
+import { FilterBar } from "../../../../components/screen/filter-bar.component";
 import { applyCrewTypeFilter, applyRoleFilter, type UserFilters } from "../../../../model/user-filters.model";
 
 const ROLE_OPTIONS = ROLES.map((value) => ({ value, label: ROLE_LABELS[value] }));
@@ -22,55 +19,40 @@ interface UserFilterBarProps {
 }
 
 export function UserFilterBar({ searchText, filters, onSearchTextChange, onFiltersChange }: UserFilterBarProps) {
-	const { isShort } = useWindowLayout();
 	return (
-		<View style={isShort ? styles.singleRow : styles.twoRows}>
-			<SearchField
-				label="Search name, e-mail or phone"
-				value={searchText}
-				onChangeText={onSearchTextChange}
-				style={isShort && styles.column}
-			/>
-			<View style={isShort && styles.column}>
-				<ChipBar>
-					{filters.deletionRequested && (
-						<Chip
-							selected
-							role="checkbox"
-							label="Deletion requests"
-							trailingIcon="close"
-							onPress={() => onFiltersChange({ ...filters, deletionRequested: undefined })}
-						/>
-					)}
-					<FilterChip
-						label="Role"
-						clearLabel="All roles"
-						options={ROLE_OPTIONS}
-						value={filters.role}
-						onChange={(role) => onFiltersChange(applyRoleFilter(filters, role))}
+		<FilterBar search={{ label: "Search name, e-mail or phone", value: searchText, onChangeText: onSearchTextChange }}>
+			<ChipBar>
+				{filters.deletionRequested && (
+					<Chip
+						selected
+						role="checkbox"
+						label="Deletion requests"
+						trailingIcon="close"
+						onPress={() => onFiltersChange({ ...filters, deletionRequested: undefined })}
 					/>
-					<FilterChip
-						label="Crew type"
-						clearLabel="All crew types"
-						options={CREW_TYPE_OPTIONS}
-						value={filters.crewType}
-						onChange={(crewType) => onFiltersChange(applyCrewTypeFilter(filters, crewType))}
-					/>
-					<FilterChip
-						label="Status"
-						clearLabel="Active and inactive"
-						options={STATUS_OPTIONS}
-						value={filters.active}
-						onChange={(active) => onFiltersChange({ ...filters, active })}
-					/>
-				</ChipBar>
-			</View>
-		</View>
+				)}
+				<FilterChip
+					label="Role"
+					clearLabel="All roles"
+					options={ROLE_OPTIONS}
+					value={filters.role}
+					onChange={(role) => onFiltersChange(applyRoleFilter(filters, role))}
+				/>
+				<FilterChip
+					label="Crew type"
+					clearLabel="All crew types"
+					options={CREW_TYPE_OPTIONS}
+					value={filters.crewType}
+					onChange={(crewType) => onFiltersChange(applyCrewTypeFilter(filters, crewType))}
+				/>
+				<FilterChip
+					label="Status"
+					clearLabel="Active and inactive"
+					options={STATUS_OPTIONS}
+					value={filters.active}
+					onChange={(active) => onFiltersChange({ ...filters, active })}
+				/>
+			</ChipBar>
+		</FilterBar>
 	);
 }
-
-const styles = StyleSheet.create({
-	twoRows: { gap: SPACING.sm },
-	singleRow: { flexDirection: "row", alignItems: "center", gap: SPACING.lg },
-	column: { flex: 1 },
-});
