@@ -1,5 +1,5 @@
 import { THREAD_CLOSED_MESSAGE } from "@crewlark/domain/messages/thread.schema";
-import { HOUR_MS } from "@crewlark/domain/time/duration";
+import { DAY_MS, HOUR_MS } from "@crewlark/domain/time/duration";
 import { listStoredBodies, sendTestMessages } from "../support/test-messages";
 import { signOut } from "./support/account-actions";
 import { getVisibleText, openTab, pressButton, signInWithCode } from "./support/actions";
@@ -150,4 +150,36 @@ test.describe("a message whose recipient was deactivated while it was pending", 
 		await pressButton(page, "Delete message");
 		await expect(getMessageBodies(page)).toHaveText(["Hello"]);
 	});
+});
+
+test("a message that an expired session left unsent is reported, and can be sent after sign-in", async ({
+	openApp,
+	server,
+}) => {
+	const { page, setOffline } = await openApp(pilot);
+	await openTab(page, "Messages");
+	await setOffline(true);
+	await sendMessage(page, "I am sick");
+	await expect(getMessage(page, "I am sick")).toContainText("Pending");
+	server.clock.advance(31 * DAY_MS);
+	await setOffline(false);
+	await expect(getVisibleText(page, "1 message was not sent. Sign in again to send it from Messages.")).toBeVisible();
+
+	await signInWithCode(page, server.mailbox, pilot.email);
+	await page.getByRole("tab", { name: "Messages, 1 new" }).click();
+	await pressButton(getMessage(page, "I am sick"), "Retry");
+	await expect.poll(() => listStoredBodies(server, pilot)).toEqual(["I am sick"]);
+});
+
+test("offline, a search filters the saved threads", async ({ openApp, server }) => {
+	await sendTestMessages(admin, pilot, ["Hello"]);
+	await sendTestMessages(admin, await server.createUser("contractor", { name: "Zoë O’Neill" }), ["Hello"]);
+	const { page, setOffline } = await openApp(admin);
+	await openTab(page, "Messages");
+	await expect(getThreadRow(page, "Ana Ruiz")).toBeVisible();
+	await setOffline(true);
+
+	await page.getByLabel("Search by name").fill("zoe");
+	await expect(getThreadRow(page, "Ana Ruiz")).toBeHidden();
+	await expect(getThreadRow(page, "Zoë O’Neill")).toBeVisible();
 });

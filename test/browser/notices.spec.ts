@@ -77,8 +77,10 @@ test("a message in the open thread shows no banner", async ({ server }) => {
 	await setForeground(page, false);
 	await sendAdminMessage("Hotel is booked.");
 	const [push] = await listSettledPushes(server, pilot);
-	await setForeground(page, true);
+	// The notice's frame can arrive after its push, so the thread opens before the app returns to the foreground.
 	await openTab(page, "Messages");
+	await getVisibleText(page, "Hotel is booked.").waitFor();
+	await setForeground(page, true);
 	await expect.poll(countUnreadNotices).toBe(0);
 
 	await emitPushEvent(page, "received", push.payload);

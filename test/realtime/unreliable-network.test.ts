@@ -22,9 +22,9 @@ async function launchWithSavedTrip() {
 test("a network that rejects only WebSockets is reported until a socket opens", async () => {
 	const { app, getConnectivity } = await launchWithSavedTrip();
 	app.network.setMode("refuseWebSockets");
-	await expect.poll(getConnectivity).toMatchObject({ isSocketBlocked: true, isOffline: false });
+	await expect.poll(getConnectivity).toMatchObject({ isConnectionDelayed: true, isOffline: false });
 	app.network.setMode("forward");
-	await expect.poll(getConnectivity).toMatchObject({ isSocketBlocked: false, isOffline: false });
+	await expect.poll(getConnectivity).toMatchObject({ isConnectionDelayed: false, isOffline: false });
 });
 
 test("a change that was missed offline loads on a network that rejects WebSockets", async () => {

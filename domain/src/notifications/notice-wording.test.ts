@@ -7,7 +7,11 @@ const mergeNotices = (...notices) => ({ primary: notices.at(-1), notices });
 
 test.each([
 	["offer", "New assignment: TR-1042", "KTEB → EGGW · Sat 10 May · Pilot · Departs 09:00 EDT"],
-	["change", "TR-1042 changed", "Leg 1 leaves 1 h later · KTEB → EGGW · Sat 10 May"],
+	[
+		"change",
+		"TR-1042 changed",
+		"Leg 1 leaves 1 h later · Now departs KTEB Sat 10 May 10:00 EDT · KTEB → EGGW · Sat 10 May",
+	],
 	["cancellation", "TR-1042 is cancelled", "KTEB → EGGW · Sat 10 May"],
 	["removal", "You were removed from TR-1042", "KTEB → EGGW · Sat 10 May"],
 	["offer_withdrawal", "Offer withdrawn: TR-1042", "KTEB → EGGW · Sat 10 May"],
@@ -57,6 +61,14 @@ test("a change mail has the old and the new time", () => {
 	expect(formatNoticeMail(mergeNotices(buildNotice("change"))).text).toContain(
 		"Departs KTEB: 10:00 EDT (was 09:00 EDT)",
 	);
+});
+
+test.each([
+	["pilot", true],
+	[null, false],
+])("a cancellation mail for crew type %s says not to report: %s", (crewType, expected) => {
+	const { text } = formatNoticeMail(mergeNotices(buildNotice("cancellation", { crewType })));
+	expect(text.includes("Don’t report for this trip.")).toBe(expected);
 });
 
 test.each([

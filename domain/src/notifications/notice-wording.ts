@@ -1,5 +1,5 @@
-import { formatDateRange, formatTimeWithZone } from "../time/time-format";
-import { listCrewChanges } from "../trips/trip-change";
+import { formatDateRange, formatDateTimeWithZone, formatTimeWithZone } from "../time/time-format";
+import { getDeparture, hasTimeChanged, listCrewChanges, type TripChange } from "../trips/trip-change";
 import { formatChangesAsText, summarizeChanges } from "../trips/trip-change-wording";
 import { CREW_TYPE_LABELS } from "../users/user.schema";
 import type { NoticeKind } from "./notice-kind";
@@ -10,6 +10,13 @@ import type { MergedNotice } from "./plan-deliveries";
 const MAX_TITLE_LENGTH = 150;
 const MAX_BODY_LENGTH = 400;
 const MAX_ROUTE_AIRPORT_COUNT = 5;
+
+/** What losing a trip means for the contractor. */
+export const CREW_CONSEQUENCES: Partial<Record<NoticeKind, string>> = {
+	cancellation: "Don’t report for this trip. It has been taken off your calendar.",
+	removal: "Don’t report for this trip. You are no longer on its crew.",
+	offer_withdrawal: "This seat is no longer on offer. There is nothing to answer.",
+};
 
 const MAIL_PROMPTS: Partial<Record<NoticeKind, string>> = {
 	offer: "Open Crewlark to accept or decline.",
@@ -81,8 +88,12 @@ function formatTitle({ primary: { kind, trip, actorName, isReminder }, notices }
 
 function formatBody({ primary, notices }: MergedNotice): string {
 	switch (primary.kind) {
-		case "change":
-			return `${summarizeChanges(listNoticeChanges(primary))} · ${formatNoticeTrip(primary)}`;
+		case "change": {
+			const changes = listNoticeChanges(primary);
+			return [summarizeChanges(changes), formatNewDeparture(changes), formatNoticeTrip(primary)]
+				.filter(Boolean)
+				.join(" · ");
+		}
 		case "acceptance":
 		case "decline":
 			if (notices.length > 1) return listResponses(notices).join(" · ");
@@ -98,6 +109,18 @@ function formatBody({ primary, notices }: MergedNotice): string {
 	}
 }
 
+/** "Now departs KTEB Mon 10 May 10:30 EDT", for the first leg whose departure moved. Empty when none did. */
+function formatNewDeparture(changes: TripChange[]): string {
+	for (const change of changes) {
+		if (change.kind !== "leg_retimed" && change.kind !== "leg_rerouted") continue;
+		const departure = getDeparture(change.after);
+		if (hasTimeChanged(getDeparture(change.before), departure)) {
+			return `Now departs ${departure.code} ${formatDateTimeWithZone(departure.instant, departure.timeZone)}`;
+		}
+	}
+	return "";
+}
+
 function formatMailDetails(merged: MergedNotice): string {
 	switch (merged.primary.kind) {
 		case "change":
@@ -108,7 +131,8 @@ function formatMailDetails(merged: MergedNotice): string {
 		case "test":
 			return formatBody(merged);
 		default:
-			return "";
+			// Admins, who have no crew type, also get cancellations.
+			return (merged.primary.crewType && CREW_CONSEQUENCES[merged.primary.kind]) ?? "";
 	}
 }
 

@@ -2,10 +2,13 @@ import { describe, expect, test } from "vitest";
 import { getDisplayStatus } from "./display-status.model";
 import {
 	buildMyTripsSections,
+	countTripsAwaitingAction,
 	describeOwnAssignment,
 	explainOwnAssignment,
 	formatCardDescription,
 	getResponsePrompt,
+	listTripsForChangeBanner,
+	selectNewerTrip,
 } from "./my-trips.model";
 
 const DECLINE_DEADLINE = "2027-03-13T13:00:00.000Z";
@@ -88,4 +91,34 @@ test("a trip that is in both lists has one card, from the current list", () => {
 		upcoming: [],
 		past: [],
 	});
+});
+
+describe("unacknowledged changes", () => {
+	const changedTrip = buildOwnTrip("accepted", { pendingChange: {} }).trip;
+	const unchangedTrip = buildOwnTrip("accepted", { pendingChange: null }).trip;
+	const changedOffer = buildOwnTrip("offered", { pendingChange: {} }).trip;
+
+	test("the tab counts each offer and each changed trip once", () => {
+		expect(countTripsAwaitingAction([changedTrip, unchangedTrip, changedOffer], DECLINE_DEADLINE)).toBe(2);
+	});
+
+	test.each([
+		[0, []],
+		[1, [changedTrip]],
+	])(
+		"a changed trip after one trip and %i notice cards is listed only when it is off screen",
+		(noticeCount, expected) => {
+			expect(listTripsForChangeBanner({ pending: [], upcoming: [unchangedTrip, changedTrip] }, noticeCount)).toEqual(
+				expected,
+			);
+		},
+	);
+});
+
+test.each([
+	[1, "detail"],
+	[2, "detail"],
+	[3, "list"],
+])("a detail at version 2 and a listed trip at version %i show the %s", (version, expectedSource) => {
+	expect(selectNewerTrip({ version: 2, source: "detail" }, { version, source: "list" }).source).toBe(expectedSource);
 });

@@ -15,6 +15,8 @@ import { CREW_TYPE_LABELS } from "@crewlark/domain/users/user.schema";
 import { getDisplayStatus } from "./display-status.model";
 
 const PAST_PREVIEW_COUNT = 3;
+/** The cards that a small phone shows without scrolling. */
+const INITIALLY_VISIBLE_CARD_COUNT = 2;
 
 export interface ResponsePrompt {
 	/** `offer` shows Decline and Accept, `declinable` shows Decline, and `locked` shows Message admin. */
@@ -38,6 +40,30 @@ export function buildMyTripsSections(
 	return { ...sections, past: sections.past.slice(0, PAST_PREVIEW_COUNT) };
 }
 
+/** Counts the offers that need a response and the accepted trips whose change needs an acknowledgement. */
+export function countTripsAwaitingAction(trips: Trip[], now: Instant): number {
+	const { pending, upcoming } = groupMyTrips(trips, now);
+	return pending.length + upcoming.filter(hasPendingChange).length;
+}
+
+/** The accepted trips with an unacknowledged change, or none when all of their cards show without scrolling. */
+export function listTripsForChangeBanner(
+	{ pending, upcoming }: Record<MyTripsSection, Trip[]>,
+	noticeCount: number,
+): Trip[] {
+	const visibleCount = Math.max(0, INITIALLY_VISIBLE_CARD_COUNT - noticeCount - pending.length);
+	return upcoming.slice(visibleCount).some(hasPendingChange) ? upcoming.filter(hasPendingChange) : [];
+}
+
+function hasPendingChange({ pendingChange }: Trip): boolean {
+	return Boolean(pendingChange);
+}
+
+/** A connection that drops between two requests can leave the saved detail older than the list. */
+export function selectNewerTrip(detail: Trip | undefined, listedTrip: Trip | undefined): Trip | undefined {
+	return !detail || (listedTrip && listedTrip.version > detail.version) ? listedTrip : detail;
+}
+
 /** "Mon 10 – Wed 12 May · Pilot · Departs 10:30 EDT" */
 export function formatCardDescription(
 	trip: Trip,
@@ -47,7 +73,7 @@ export function formatCardDescription(
 	const parts = [formatDateRange(trip.startDate, trip.endDate, { currentDate: today }), CREW_TYPE_LABELS[crewType]];
 	if (getMyTripsSection(trip, now) !== "past") {
 		const nextEvent = hasReached(trip.startAt, now)
-			? `Ends ${formatTimeWithZone(trip.endAt, trip.endTz)}`
+			? `${hasReached(trip.endAt, now) ? "Ended" : "Ends"} ${formatTimeWithZone(trip.endAt, trip.endTz)}`
 			: `Departs ${formatTimeWithZone(trip.startAt, trip.startTz)}`;
 		parts.push(preventLineBreaks(nextEvent));
 	}
@@ -85,9 +111,9 @@ export function getResponsePrompt(trip: Trip, assignment: Assignment, now: Insta
 	}
 
 	const warning = assignment.overlappingTrips.length > 0 ? describeOverlap(assignment.overlappingTrips) : null;
-	return actions.canDecline
-		? { kind: "declinable", canAccept, warning, hint: `Declining closes ${deadline}` }
-		: { kind: "locked", canAccept, warning, hint: "Declining has closed.\nCan’t make this trip?" };
+	if (actions.canDecline) return { kind: "declinable", canAccept, warning, hint: `Declining closes ${deadline}` };
+	const hint = hasReached(trip.startAt, now) ? "A delay or a problem?" : "Declining has closed.\nCan’t make this trip?";
+	return { kind: "locked", canAccept, warning, hint };
 }
 
 function getOfferHint({ acceptViolation, isAcceptFinal }: ContractorActions, deadline: string): string | null {

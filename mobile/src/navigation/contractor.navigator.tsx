@@ -8,7 +8,7 @@ import { NoticeScene } from "../scenes/notifications/notice.component";
 import { NotificationSettingsScene } from "../scenes/notifications/notification-settings.component";
 import { SettingsScene } from "../scenes/settings/settings.component";
 import { TripDetailScene } from "../scenes/trips/trip-detail.component";
-import { usePendingOfferCount } from "../store/trips/pending-offer-count.hooks";
+import { useMyTripsBadgeCount } from "../store/my-trips/badge-count.hooks";
 import { useMessagesBadgeCount } from "../store/messages/badge-count.hooks";
 import { Stack, StackNavigator, Tab, TabNavigator } from "./navigators";
 
@@ -27,11 +27,11 @@ export function ContractorNavigator() {
 }
 
 function ContractorTabs() {
-	const pendingOfferCount = usePendingOfferCount();
+	const myTripsBadgeCount = useMyTripsBadgeCount();
 	const messagesBadgeCount = useMessagesBadgeCount();
 	return (
 		<TabNavigator>
-			<Tab.Screen name="MyTrips" component={MyTripsScene} options={{ tabBarBadge: pendingOfferCount }} />
+			<Tab.Screen name="MyTrips" component={MyTripsScene} options={{ tabBarBadge: myTripsBadgeCount }} />
 			<Tab.Screen name="Calendar" component={CalendarScene} />
 			<Tab.Screen name="Messages" component={OwnThreadScene} options={{ tabBarBadge: messagesBadgeCount }} />
 			<Tab.Screen name="Settings" component={SettingsScene} />

@@ -13,3 +13,8 @@ export function useDebouncedValue<Value>(value: Value, delayMs = SEARCH_DEBOUNCE
 	}, [scheduleUpdate, value]);
 	return debouncedValue;
 }
+
+/** True for `durationMs` after `value` changes. */
+export function useHasJustChanged(value: string | number, durationMs: number): boolean {
+	return useDebouncedValue(value, durationMs) !== value;
+}

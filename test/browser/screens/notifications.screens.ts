@@ -1,6 +1,6 @@
 import { offerNewTrip, updatePrefs } from "../../support/notice-fixtures";
 import { cancelTrip, createCrewedTrip, declineOffer, withdrawAssignment } from "../../support/trip-fixtures";
-import { getButton, getVisibleText, pressButton } from "../support/actions";
+import { getButton, getVisibleText, pressButton, signInWithCode } from "../support/actions";
 import { defineScreen } from "../support/define-screen";
 import { VIEWPORTS } from "../support/environment";
 import { test } from "../support/fixtures";
@@ -118,10 +118,11 @@ defineScreen("notification-inbox-empty", async ({ openApp, getSampleUser }) => {
 	return page;
 });
 
-defineScreen("notification-inbox-error", async ({ openApp, getSampleUser }) => {
-	const { page } = await openApp(await getSampleUser("Ana Ruiz"));
+defineScreen("notification-inbox-error", async ({ server, openApp, getSampleUser }) => {
+	const { page } = await openApp(null);
 	const error = { code: "internal", message: "Something went wrong. Try again." };
 	await page.route(/\/me\/notices(\?|$)/, (route) => route.fulfill({ status: 500, json: { error } }));
+	await signInWithCode(page, server.mailbox, (await getSampleUser("Ana Ruiz")).email);
 	await openInbox(page);
 	await getButton(page, "Retry").waitFor();
 	return page;

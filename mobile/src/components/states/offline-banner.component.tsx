@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { useStore } from "zustand";
 import { SPACING } from "../../model/metrics.model";
 import { useClock } from "../../store/clock.hooks";
-import { useIsOffline, useIsSocketBlocked, useSession } from "../../store/session/session.hooks";
+import { useIsOffline, useIsConnectionDelayed, useSession } from "../../store/session/session.hooks";
 import { Icon } from "../icon.component";
 import { Text } from "../text.component";
 import { createThemedStyles } from "../theme.hooks";
@@ -12,15 +12,15 @@ import { createThemedStyles } from "../theme.hooks";
 export function OfflineBanner() {
 	const styles = useStyles();
 	const isOffline = useIsOffline();
-	const isSocketBlocked = useIsSocketBlocked();
-	if (!isOffline && !isSocketBlocked) return null;
+	const isConnectionDelayed = useIsConnectionDelayed();
+	if (!isOffline && !isConnectionDelayed) return null;
 	return (
 		<View role="status" aria-live="polite" style={styles.banner}>
 			<Icon name="cloud-offline-outline" size={18} color="warning" />
 			<Text variant="secondary" weight="semibold" color="warning" align="center">
-				{isOffline ? "Offline — showing saved data" : "No live connection — updates are delayed"}
+				{isOffline ? "Offline — showing saved data" : "Connecting — showing saved data"}
 			</Text>
-			{isOffline && <SavedTime />}
+			<SavedTime />
 		</View>
 	);
 }

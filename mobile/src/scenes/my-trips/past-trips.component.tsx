@@ -3,13 +3,15 @@ import { Screen } from "../../components/screen/screen.component";
 import { SplitView, useDetailSelection } from "../../components/screen/split-view.component";
 import { PastTripsLayout } from "../../layouts/my-trips/past-trips";
 import type { StackSceneProps } from "../../model/routes.model";
-import { useMyPastTrips } from "../../store/my-trips/my-trips.hooks";
+import { PAST_TRIPS_KEY, useMyPastTrips } from "../../store/my-trips/my-trips.hooks";
+import { useDropLaterPagesOnUnmount } from "../../store/queries/paged-query.hooks";
 import { TripDetailPane } from "../trips/trip-detail-pane.component";
 import { TripPlaceholder } from "../trips/trip-placeholder.component";
 import { useMessageAdmin } from "./message-admin.hooks";
 
 export function PastTripsScene({ navigation }: StackSceneProps<"PastTrips">) {
 	const query = useMyPastTrips();
+	useDropLaterPagesOnUnmount(PAST_TRIPS_KEY);
 	const messageAdmin = useMessageAdmin();
 	const { selection, openDetail, closeDetail } = useDetailSelection<string>((tripId) =>
 		navigation.navigate("TripDetail", { tripId }),

@@ -9,11 +9,13 @@ import { showErrorToast } from "../../components/toast.component";
 import { InboxLayout } from "../../layouts/notifications/inbox";
 import type { StackSceneProps } from "../../model/routes.model";
 import {
+	INBOX_KEY,
 	useInbox,
 	useOpenAllNotices,
 	useOpenNotice,
 	useUnreadNoticeCount,
 } from "../../store/notifications/notice.hooks";
+import { useDropLaterPagesOnUnmount } from "../../store/queries/paged-query.hooks";
 import { useIsOffline, useSession } from "../../store/session/session.hooks";
 import { AdminThreadPane } from "../messages/admin-thread-pane.component";
 import { OwnThreadPane } from "../messages/own-thread.component";
@@ -24,6 +26,7 @@ import { NoticePane } from "./notice.component";
 export function InboxScene({ navigation }: StackSceneProps<"Inbox">) {
 	const { role } = useSession().user;
 	const query = useInbox();
+	useDropLaterPagesOnUnmount(INBOX_KEY);
 	const openNotice = useOpenNotice();
 	const navigateToTarget = useNavigateToTarget();
 	const getTarget = (notice: Notice) => getNoticeTarget(toNoticeReference(notice), role);

@@ -4,10 +4,10 @@ import { showToast } from "../../components/toast.component";
 import { PermissionSheet } from "../../layouts/notifications/permission-sheet";
 import { useIsThreadOpen } from "../../store/messages/open-thread.hooks";
 import { useNoticeAlerts } from "../../store/notifications/notice-alert.hooks";
-import { useOpenNotice } from "../../store/notifications/notice.hooks";
-import { useDeviceTimeZoneSync } from "../../store/notifications/notification-prefs.hooks";
+import { useInbox, useOpenNotice } from "../../store/notifications/notice.hooks";
+import { useDeviceTimeZoneSync, useNotificationPrefs } from "../../store/notifications/notification-prefs.hooks";
 import { usePermissionPrompt } from "../../store/notifications/permission-prompt.hooks";
-import { usePushStateSync } from "../../store/notifications/push-state.hooks";
+import { useIsGatewayConfigured, usePushStateSync } from "../../store/notifications/push-state.hooks";
 import { usePushTaps } from "../../store/notifications/push-tap.hooks";
 import { useSession } from "../../store/session/session.hooks";
 import { useNavigateToTarget } from "./notice-navigation.hooks";
@@ -35,5 +35,18 @@ export function NotificationManager() {
 		showToast({ title, body, tone, onPress: () => void showNotice(reference) });
 	});
 
-	return isPromptOpen && <PermissionSheet onClose={closePrompt} />;
+	return (
+		<>
+			<OfflineDataLoader />
+			{isPromptOpen && <PermissionSheet onClose={closePrompt} />}
+		</>
+	);
+}
+
+/** Keeps the inbox and the notification settings saved for offline use, whether or not the user opens them. */
+function OfflineDataLoader() {
+	useInbox();
+	useNotificationPrefs();
+	useIsGatewayConfigured();
+	return null;
 }

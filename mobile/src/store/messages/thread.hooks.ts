@@ -2,9 +2,10 @@ import type { Page } from "@crewlark/domain/api/common.schema";
 import type { Thread } from "@crewlark/domain/messages/thread.schema";
 import { type InfiniteData, type QueryClient, useQuery } from "@tanstack/react-query";
 import { useStore } from "zustand";
-import { type QueryState, usePagedQuery } from "../queries/paged-query.hooks";
+import { matchesName } from "../../model/name-search.model";
+import { type PagedQuery, type QueryState, usePagedQuery } from "../queries/paged-query.hooks";
 import { queryKeys } from "../queries/query-keys";
-import { useApi, useSession } from "../session/session.hooks";
+import { useApi, useIsOffline, useSession } from "../session/session.hooks";
 import { useMessaging } from "./messaging.hooks";
 
 const THREAD_LIST_KEY = [...queryKeys.threads, "list"];
@@ -24,7 +25,21 @@ export function getTargetId(target: ThreadTarget): string {
 	return "threadId" in target ? target.threadId : target.contractorId;
 }
 
-export function useThreadList(searchText: string) {
+/** Offline, a search filters the saved list. */
+export function useThreadList(searchText: string): PagedQuery<Thread> {
+	const isOffline = useIsOffline();
+	const savedList = useThreadPages("");
+	const searchResults = useThreadPages(searchText);
+	if (!isOffline || searchText === "") return searchResults;
+
+	const savedMatches = savedList.data?.filter(({ contractorName }) => matchesName(contractorName, searchText)) ?? [];
+	const isSavedListComplete = savedList.data !== undefined && !savedList.hasNextPage;
+	// Without a match in an incomplete list the error stays, because the server may have one.
+	if (savedMatches.length === 0 && !isSavedListComplete) return searchResults;
+	return { ...searchResults, data: savedMatches, hasNextPage: false };
+}
+
+function useThreadPages(searchText: string) {
 	const api = useApi();
 	const q = searchText || undefined;
 	return usePagedQuery({

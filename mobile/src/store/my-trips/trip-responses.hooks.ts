@@ -1,7 +1,16 @@
 import type { Api } from "@crewlark/domain/api/api";
 import type { Assignment, AssignmentState } from "@crewlark/domain/assignments/assignment.schema";
+import { SECOND_MS } from "@crewlark/domain/time/duration";
+import { useHasJustChanged } from "../debounced-value.hooks";
 import { useCommand } from "../queries/command.hooks";
 import { queryKeys } from "../queries/query-keys";
+
+const EDIT_GUARD_MS = SECOND_MS;
+
+/** True just after an edit arrives, when a press would accept or acknowledge values that the user has not read. */
+export function useIsEditUnread(tripVersion: number): boolean {
+	return useHasJustChanged(tripVersion, EDIT_GUARD_MS);
+}
 
 /** The command's input is the trip version that the contractor saw. */
 export function useAcceptOffer(assignment: Assignment, onSuccess?: (assignment: Assignment) => void) {

@@ -6,12 +6,14 @@ import { queryKeys } from "../queries/query-keys";
 import { useApi, useSession } from "../session/session.hooks";
 import { findCachedNotice, NOTICE_LISTS_KEY } from "./notice-cache";
 
+export const INBOX_KEY = [...NOTICE_LISTS_KEY, "inbox"];
+
 const getAffectedKeys = () => [queryKeys.notices];
 
 export function useInbox() {
 	const api = useApi();
 	return usePagedQuery({
-		queryKey: [...NOTICE_LISTS_KEY, "inbox"],
+		queryKey: INBOX_KEY,
 		fetchPage: (cursor) => api.listNotices({ query: { cursor } }),
 	});
 }

@@ -3,6 +3,8 @@ import type {
 	NotificationPrefs,
 	NotificationPrefsUpdate,
 } from "@crewlark/domain/notifications/notification-prefs.schema";
+import { formatQuietStatus } from "@crewlark/domain/notifications/prefs-wording";
+import { findQuietPeriod } from "@crewlark/domain/notifications/quiet-hours";
 import { useQuery } from "@tanstack/react-query";
 import { useEffect, useRef, useState } from "react";
 import { useClock } from "../clock.hooks";
@@ -19,9 +21,16 @@ interface EditablePrefs {
 	savePrefs: (update: NotificationPrefsUpdate) => Promise<void>;
 }
 
-function useNotificationPrefs() {
+export function useNotificationPrefs() {
 	const { api } = useSession();
 	return useQuery({ queryKey: queryKeys.preferences, queryFn: () => api.getNotificationPrefs() });
+}
+
+/** Describes the pause or the quiet hours that hold notifications now. Null when none does. */
+export function useActiveQuietStatus(): string | null {
+	const { now } = useClock();
+	const { data: prefs } = useNotificationPrefs();
+	return prefs && findQuietPeriod(prefs, now) ? formatQuietStatus(prefs, now) : null;
 }
 
 export function useEditablePrefs(): EditablePrefs {

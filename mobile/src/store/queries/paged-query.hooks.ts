@@ -1,6 +1,12 @@
 import type { Page } from "@crewlark/domain/api/common.schema";
-import { keepPreviousData, type QueryKey, useInfiniteQuery } from "@tanstack/react-query";
-import { useMemo } from "react";
+import {
+	type InfiniteData,
+	keepPreviousData,
+	type QueryKey,
+	useInfiniteQuery,
+	useQueryClient,
+} from "@tanstack/react-query";
+import { useEffect, useMemo } from "react";
 import { TRANSIENT_QUERY_OPTIONS } from "./query-client";
 
 /** The part of a query result that `QueryView` renders. `useQuery` results satisfy it. */
@@ -64,4 +70,21 @@ export function usePagedQuery<ResultPage extends Page<{ id: string }>>({
 			if (hasNextPage) void loadNextPage();
 		},
 	};
+}
+
+/**
+ * For the screen of a list that stays subscribed after the screen closes. Without it, each event would refetch every
+ * page that the user ever scrolled to. `queryKey` must be a constant.
+ */
+export function useDropLaterPagesOnUnmount(queryKey: QueryKey): void {
+	const queryClient = useQueryClient();
+	useEffect(
+		() => () => {
+			const query = queryClient.getQueryCache().find<InfiniteData<unknown>>({ queryKey });
+			const list = query?.state.data;
+			// Unlike setQueryData, this keeps an invalidated query invalidated.
+			if (list) query.setState({ data: { pages: list.pages.slice(0, 1), pageParams: list.pageParams.slice(0, 1) } });
+		},
+		[queryClient, queryKey],
+	);
 }

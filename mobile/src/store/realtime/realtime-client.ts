@@ -18,8 +18,8 @@ interface RealtimeClientOptions {
 	openSocket: SocketConnector;
 	/** Called before each connection attempt. */
 	getAccessToken: () => Promise<string>;
-	/** Called when `getAccessToken` succeeded and the socket never became ready. The count restarts at `ready`. */
-	onHandshakeFailed?: (failureCount: number) => void;
+	/** Called when `getAccessToken` succeeded and the socket never became ready. */
+	onHandshakeFailed?: () => void;
 }
 
 /** Keeps one socket open: detects a dead one by heartbeat, and reconnects with exponential backoff and jitter. */
@@ -31,7 +31,6 @@ export class RealtimeClient {
 	private timer: ReturnType<typeof setTimeout> | undefined;
 	private attemptId = 0;
 	private failureCount = 0;
-	private handshakeFailureCount = 0;
 	private connectedAtMs = 0;
 	private lastFrameAtMs = 0;
 
@@ -105,7 +104,6 @@ export class RealtimeClient {
 	private handleFrame(frame: ServerFrame): void {
 		this.lastFrameAtMs = Date.now();
 		if (frame.type === "ready" && !this.isConnected()) {
-			this.handshakeFailureCount = 0;
 			this.connectedAtMs = Date.now();
 			this.status.setState("connected");
 		}
@@ -121,10 +119,7 @@ export class RealtimeClient {
 		this.failureCount += 1;
 		this.setTimer(() => void this.connect(), (maxDelayMs * (1 + Math.random())) / 2);
 		this.status.setState("waiting");
-		if (hasHandshakeFailed) {
-			this.handshakeFailureCount += 1;
-			this.options.onHandshakeFailed?.(this.handshakeFailureCount);
-		}
+		if (hasHandshakeFailed) this.options.onHandshakeFailed?.();
 	}
 
 	private closeSocket(): void {

@@ -28,8 +28,8 @@ export function useIsOffline(): boolean {
 	return useStore(useSession().connectivity, (state) => state.isOffline);
 }
 
-export function useIsSocketBlocked(): boolean {
-	return useStore(useSession().connectivity, (state) => state.isSocketBlocked);
+export function useIsConnectionDelayed(): boolean {
+	return useStore(useSession().connectivity, (state) => state.isConnectionDelayed);
 }
 
 /** Calls `handleFrame` for each server frame while the component is mounted. */

@@ -13,11 +13,9 @@ import { createSyncTimeRecorder } from "../queries/sync-time";
 import { createTripCacheSync } from "../queries/trip-cache-sync";
 import { RealtimeClient } from "../realtime/realtime-client";
 import { createAuthenticatedApi, type TokenSource } from "./authenticated-api";
-import { type Connectivity, createConnectivityStore, trackReachability } from "./connectivity";
+import { type Connectivity, createConnectivityStore, trackConnectionDelay, trackReachability } from "./connectivity";
 import { createUserStorage, type UserStorage } from "./user-storage";
 
-/** A single failed handshake can be a server restart. */
-const BLOCKED_HANDSHAKE_COUNT = 2;
 /** While requests are answered and no socket opens, everything is refetched at about this interval. */
 const FALLBACK_REFRESH_INTERVAL_MS = 30 * SECOND_MS;
 
@@ -63,8 +61,7 @@ export async function createUserSession({
 			await onProfileLoaded(profile);
 			return tokenSource.getTokens().accessToken;
 		},
-		onHandshakeFailed(failureCount) {
-			connectivity.setState({ isSocketBlocked: failureCount >= BLOCKED_HANDSHAKE_COUNT });
+		onHandshakeFailed() {
 			if (Date.now() - lastFallbackRefreshAtMs >= FALLBACK_REFRESH_INTERVAL_MS) refreshWithoutSocket();
 		},
 	});
@@ -88,10 +85,10 @@ export async function createUserSession({
 	}
 
 	const subscriptions = [
+		trackConnectionDelay(connectivity, realtime),
 		realtime.onFrame((frame) => {
 			if (frame.type === "ready") {
-				const clockOffsetMs = Date.parse(frame.data.serverTime) - Date.now();
-				connectivity.setState({ isSocketBlocked: false, clockOffsetMs });
+				connectivity.setState({ clockOffsetMs: Date.parse(frame.data.serverTime) - Date.now() });
 			}
 			refreshQueries(getAffectedQueryKeys(frame));
 			tripCacheSync.handleFrame(frame);
@@ -101,7 +98,8 @@ export async function createUserSession({
 		services.device.onForegroundChange((isForeground) => {
 			// The system may suspend or terminate a background app before the delayed save runs.
 			if (!isForeground) return saveQueries();
-			if (connectivity.getState().isSocketBlocked) refreshWithoutSocket();
+			const { isOffline, isConnectionDelayed } = connectivity.getState();
+			if (isConnectionDelayed && !isOffline) refreshWithoutSocket();
 			realtime.checkConnection();
 		}),
 	];

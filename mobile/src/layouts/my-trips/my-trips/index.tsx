@@ -7,12 +7,14 @@ import type { Notice } from "@crewlark/domain/notifications/notice.schema";
 import type { Trip } from "@crewlark/domain/trips/trip.schema";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { Banner } from "../../../components/banner.component";
 import { Button } from "../../../components/button.component";
 import { ScrollBody } from "../../../components/screen/scroll-body.component";
 import { SectionHeader } from "../../../components/section-header.component";
 import { EmptyState } from "../../../components/states/empty-state.component";
 import { SPACING } from "../../../model/metrics.model";
-import { useDebouncedValue } from "../../../store/debounced-value.hooks";
+import { listTripsForChangeBanner } from "../../../model/my-trips.model";
+import { useHasJustChanged } from "../../../store/debounced-value.hooks";
 import { NoticeCard } from "../../notifications/notice-card";
 import { OwnTripCard, type OwnTripCardHandlers } from "../own-trip-card";
 
@@ -41,8 +43,9 @@ export function MyTripsLayout({
 	onRefresh,
 	...cardHandlers
 }: MyTripsLayoutProps) {
-	const cardOrder = [...notices, ...sections.pending].map(({ id }) => id).join();
-	const hasJustReordered = useDebouncedValue(cardOrder, REORDER_GUARD_MS) !== cardOrder;
+	const changedTrips = listTripsForChangeBanner(sections, notices.length);
+	const cardOrder = [...changedTrips, ...notices, ...sections.pending].map(({ id }) => id).join();
+	const hasJustReordered = useHasJustChanged(cardOrder, REORDER_GUARD_MS);
 	const visibleSections = MY_TRIPS_SECTIONS.filter((section) => sections[section].length > 0);
 	const seeAllButton = pastTripCount > sections.past.length && (
 		<Button appearance="ghost" size="small" label="See all" onPress={onOpenPastTrips} style={styles.seeAll} />
@@ -51,6 +54,7 @@ export function MyTripsLayout({
 	return (
 		<ScrollBody onRefresh={onRefresh}>
 			<View style={[styles.sections, hasJustReordered && styles.inert]}>
+				<ChangedTripsBanner trips={changedTrips} onOpenTrip={cardHandlers.onOpenTrip} />
 				{notices.length > 0 && (
 					<Section title="Off your schedule" count={notices.length}>
 						{notices.map((notice) => (
@@ -79,11 +83,26 @@ export function MyTripsLayout({
 					<EmptyState
 						icon="airplane-outline"
 						title="No assignments yet"
-						description="When an admin offers you a trip, it appears here."
+						description="Trips that you’re offered appear here."
 					/>
 				)}
 			</View>
 		</ScrollBody>
+	);
+}
+
+function ChangedTripsBanner({ trips, onOpenTrip }: { trips: Trip[]; onOpenTrip: (tripId: string) => void }) {
+	const [firstTrip] = trips;
+	if (!firstTrip) return null;
+	return (
+		<Banner
+			tone="warning"
+			icon="swap-horizontal"
+			message={
+				trips.length === 1 ? `Your trip ${firstTrip.code} has changed` : `${trips.length} of your trips have changed`
+			}
+			action={{ label: "Review", onPress: () => onOpenTrip(firstTrip.id) }}
+		/>
 	);
 }
 

@@ -20,11 +20,19 @@ const NOTIFICATION_DESCRIPTIONS: Record<Role, string> = {
 interface SettingsLayoutProps {
 	profile: User;
 	appVersion: string;
+	/** Null unless a pause or quiet hours hold notifications now. */
+	quietStatus: string | null;
 	onOpenNotifications: () => void;
 	onOpenAircraft: () => void;
 }
 
-export function SettingsLayout({ profile, appVersion, onOpenNotifications, onOpenAircraft }: SettingsLayoutProps) {
+export function SettingsLayout({
+	profile,
+	appVersion,
+	quietStatus,
+	onOpenNotifications,
+	onOpenAircraft,
+}: SettingsLayoutProps) {
 	const [sheet, setSheet] = useState<"editProfile" | "requestDeletion" | "signOut" | null>(null);
 	const closeSheet = () => setSheet(null);
 	const { name, phone, email, role, deletionRequestedAt } = profile;
@@ -46,9 +54,9 @@ export function SettingsLayout({ profile, appVersion, onOpenNotifications, onOpe
 			</CardGroup>
 			<CardGroup>
 				<ListRow
-					icon="notifications-outline"
+					icon={quietStatus === null ? "notifications-outline" : "notifications-off-outline"}
 					title="Notifications"
-					description={NOTIFICATION_DESCRIPTIONS[role]}
+					description={quietStatus ?? NOTIFICATION_DESCRIPTIONS[role]}
 					onPress={onOpenNotifications}
 				/>
 				{role === "admin" && (

@@ -4,7 +4,7 @@ import { Icon } from "../../../../components/icon.component";
 import { Text } from "../../../../components/text.component";
 import { SPACING } from "../../../../model/metrics.model";
 import type { QueuedMessage } from "../../../../model/queued-message.model";
-import { useIsOffline, useIsSocketBlocked } from "../../../../store/session/session.hooks";
+import { useIsOffline, useIsConnectionDelayed } from "../../../../store/session/session.hooks";
 import { MessageBubble } from "./message-bubble.component";
 
 export interface RefusedMessageActions {
@@ -17,7 +17,7 @@ export interface RefusedMessageActions {
 
 export function PendingMessage({ body }: { body: string }) {
 	const isOffline = useIsOffline();
-	const isSocketBlocked = useIsSocketBlocked();
+	const isConnectionDelayed = useIsConnectionDelayed();
 	return (
 		<View role="article" style={styles.message}>
 			<MessageBubble appearance="pending" body={body} />
@@ -28,7 +28,7 @@ export function PendingMessage({ body }: { body: string }) {
 						Pending
 					</Text>
 					{isOffline && " · sends when you’re back online"}
-					{!isOffline && isSocketBlocked && " · waiting for a live connection"}
+					{!isOffline && isConnectionDelayed && " · waiting for a live connection"}
 				</Text>
 			</View>
 		</View>

@@ -11,7 +11,7 @@ import { createThemedStyles } from "../../../../components/theme.hooks";
 import { ChangeList } from "../../../../components/trips/change-list.component";
 import { SPACING } from "../../../../model/metrics.model";
 import { useClock } from "../../../../store/clock.hooks";
-import { useAcknowledgeChange } from "../../../../store/my-trips/trip-responses.hooks";
+import { useAcknowledgeChange, useIsEditUnread } from "../../../../store/my-trips/trip-responses.hooks";
 import { useIsOffline } from "../../../../store/session/session.hooks";
 
 /** The net change since the contractor last acknowledged `trip`. */
@@ -19,6 +19,7 @@ export function WhatChangedCard({ trip, change }: { trip: Trip; change: PendingC
 	const styles = useStyles();
 	const { now } = useClock();
 	const isOffline = useIsOffline();
+	const isEditUnread = useIsEditUnread(trip.version);
 	const acknowledgeChange = useAcknowledgeChange(trip.id);
 
 	return (
@@ -38,7 +39,7 @@ export function WhatChangedCard({ trip, change }: { trip: Trip; change: PendingC
 				<Button
 					label="Got it"
 					loading={acknowledgeChange.isPending}
-					disabled={isOffline}
+					disabled={isOffline || isEditUnread}
 					onPress={() => acknowledgeChange.mutate(trip.version)}
 				/>
 			</View>

@@ -7,7 +7,7 @@ import { hasErrorCode } from "../../../../model/error.model";
 import type { ResponsePrompt } from "../../../../model/my-trips.model";
 import { UnconfirmedCommandError } from "../../../../services/api.service";
 import { getErrorMessage } from "../../../../store/error-message";
-import { useAcceptOffer } from "../../../../store/my-trips/trip-responses.hooks";
+import { useAcceptOffer, useIsEditUnread } from "../../../../store/my-trips/trip-responses.hooks";
 import { queryKeys } from "../../../../store/queries/query-keys";
 import { useIsOffline, useSession } from "../../../../store/session/session.hooks";
 
@@ -21,6 +21,7 @@ interface OfferResponsesProps {
 
 export function OfferResponses({ tripVersion, assignment, prompt, onAccepted, onDecline }: OfferResponsesProps) {
 	const isOffline = useIsOffline();
+	const isEditUnread = useIsEditUnread(tripVersion);
 	const acceptOffer = useAcceptOffer(assignment, onAccepted);
 	const hint = isOffline ? "You’re offline. Reconnect to respond." : prompt.hint;
 
@@ -37,7 +38,7 @@ export function OfferResponses({ tripVersion, assignment, prompt, onAccepted, on
 				<Button
 					label="Accept"
 					loading={acceptOffer.isPending}
-					disabled={isOffline || !prompt.canAccept || hasErrorCode(acceptOffer.error, "stale_version")}
+					disabled={isOffline || isEditUnread || !prompt.canAccept || hasErrorCode(acceptOffer.error, "stale_version")}
 					onPress={() => acceptOffer.mutate(tripVersion)}
 				/>
 			</ButtonRow>
