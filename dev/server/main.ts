@@ -56,7 +56,7 @@ runEntryPoint(async () => {
 	);
 	console.log(`
 Crewlark is running. Ctrl-C stops it.
-  App      http://localhost:${appPort}
+  App      http://localhost:${appPort} (the first load builds the app, which can take a minute or two)
   Mailbox  ${mailbox.webUrl}
   Server   http://localhost:${settings.PORT}
 

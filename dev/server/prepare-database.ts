@@ -1,3 +1,4 @@
+import { CREW_TYPES } from "@crewlark/domain/users/user.schema";
 import type { Settings } from "@crewlark/server/core/settings";
 import { migrateDatabase } from "@crewlark/server/database/migrations";
 import { withOwnerConnection } from "@crewlark/server/database/owner-connection";
@@ -29,9 +30,12 @@ export async function prepareDatabase(settings: Settings, { startEmpty }: { star
 /** The first two active users of each role and crew type. */
 export function listTestLogins(settings: Settings) {
 	return withOwnerConnection(settings.DATABASE_URL, async (client) => {
-		const { rows } = await client.query<{ label: string; emails: string[] }>(`
+		const { rows } = await client.query<{ label: string; emails: string[] }>(
+			`
 			select replace(coalesce(crew_type, role), '_', ' ') as label, (array_agg(email order by phone))[:2] as emails
-			from users where active group by role, crew_type order by role, crew_type desc`);
+			from users where active group by role, crew_type order by role, array_position($1::text[], crew_type)`,
+			[CREW_TYPES],
+		);
 		return rows;
 	});
 }

@@ -18,8 +18,9 @@ create table users (
 	deleted_at timestamptz,
 	-- Truncated so that it fits in a page cursor.
 	sort_name text collate "C" not null generated always as (left(app.fold_text(name), 60)) stored,
+	-- Omits the e-mail domain, which many users share.
 	search_text text not null generated always as (
-		app.fold_text(name || ' ' || coalesce(email, '') || ' ' || coalesce(phone, ''))
+		app.fold_text(name || ' ' || split_part(coalesce(email, ''), '@', 1) || ' ' || coalesce(phone, ''))
 	) stored,
 	check ((role = 'contractor') = (crew_type is not null)),
 	check ((email is null) = (deleted_at is not null))

@@ -114,6 +114,17 @@ test.describe("taps from the Trips tab", () => {
 		expect(await getTapCount()).toBe(4);
 	});
 
+	test("an unanswered offer gets a reminder in 2", async ({ server }) => {
+		await offerSeat(admin, await createPublishedTrip(server, admin), pilot);
+		server.clock.advance(12 * HOUR_MS);
+
+		await pressButton(page, "Leo Marsh hasn’t replied");
+		await pressButton(page.getByRole("dialog", { name: "Leo Marsh" }), "Remind");
+
+		await expect(getAssignmentRow(page, "Leo Marsh")).toContainText("Reminder ·");
+		expect(await getTapCount()).toBe(2);
+	});
+
 	test("a whole trip is delayed by 2 hours and saved in 5", async ({ server }) => {
 		const trip = await createCrewedTrip(server, admin, [pilot], { legs: buildShuttleLegs(2) });
 
@@ -127,4 +138,23 @@ test.describe("taps from the Trips tab", () => {
 		expect(legs.map(({ departAt }) => departAt)).toEqual(["2027-06-01T15:00:00.000Z", "2027-06-02T15:00:00.000Z"]);
 		expect(await getTapCount()).toBe(5);
 	});
+});
+
+test("a double tap on Send offer sends one request", async ({ server }) => {
+	await createPublishedTrip(server, admin);
+	await pressButton(page, "Pilot seat is open");
+	await getCandidate(page, "Leo Marsh").click();
+	let offerRequestCount = 0;
+	page.on("request", (request) => {
+		if (request.postData()?.includes(pilot.id)) offerRequestCount++;
+	});
+
+	// Both clicks run in one task, before React can disable the button.
+	await getButton(page, "Send offer").evaluate((button: HTMLElement) => {
+		button.click();
+		button.click();
+	});
+
+	await expect(page.getByRole("dialog")).toBeHidden();
+	expect(offerRequestCount).toBe(1);
 });

@@ -115,8 +115,9 @@ export function searchUsers(state: FakeState, { q, ...filter }) {
 	);
 }
 
-export function matchesUserSearch({ name, email, phone }: User, searchText?: string): boolean {
-	return matchesSearch([name, email, phone], searchText);
+export function matchesUserSearch({ name, email, phone }: User, searchText = ""): boolean {
+	const searchedEmail = /[@.]/.test(searchText) ? email : (email?.split("@")[0] ?? null);
+	return matchesSearch([name, searchedEmail, phone], searchText);
 }
 
 export function writeUserAuditEntry(transaction: FakeTransaction, action: AuditAction, { id }: User): void {

@@ -90,6 +90,12 @@ test("a cover trip has the legs that have not left and the open seats", () => {
 	});
 });
 
+test("a cover trip's notes name the covered trip", () => {
+	expect(coverRemainingLegs(buildTrip(), "2027-03-07T03:00Z").notes).toBe(
+		"Covers the remaining legs of TR-1042.\nSix passengers.",
+	);
+});
+
 test("there is no cover trip once the last leg has left", () => {
 	expect(coverRemainingLegs(buildTrip(), "2027-03-07T08:00Z")).toBeNull();
 });

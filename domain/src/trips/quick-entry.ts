@@ -8,7 +8,7 @@ import type { Trip } from "./trip.schema";
 const RETURN_TURNAROUND_MS = 2 * HOUR_MS;
 const DATE_LENGTH = "YYYY-MM-DD".length;
 
-type SourceTrip = Pick<Trip, "aircraft" | "legs" | "requirements" | "notes">;
+type SourceTrip = Pick<Trip, "code" | "aircraft" | "legs" | "requirements" | "notes">;
 
 /** The editor's initial values for a new trip: no code, no leg ids and no crew. */
 export type TripTemplate = Omit<TripInput, "code" | "legs"> & { legs: ZonedLegInput[] };
@@ -40,7 +40,8 @@ export function coverRemainingLegs(trip: SourceTrip, now: Instant): TripTemplate
 	const openSeats = trip.requirements
 		.map(({ crewType, count, acceptedCount }) => ({ crewType, count: count - acceptedCount }))
 		.filter(({ count }) => count > 0);
-	return createTemplate(trip, remainingLegs.map(toNewLegInput), openSeats);
+	const notes = `Covers the remaining legs of ${trip.code}.\n${trip.notes ?? ""}`.trim();
+	return createTemplate({ ...trip, notes }, remainingLegs.map(toNewLegInput), openSeats);
 }
 
 /**

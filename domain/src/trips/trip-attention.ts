@@ -21,10 +21,14 @@ export function listAttentionReasons(trip: CrewedTrip, now: Instant): AttentionR
 	);
 }
 
-export function describeAttentionReason({ kind, crewType, userName }: AttentionReason): string {
+export function describeAttentionReason(
+	{ kind, crewType, userName }: AttentionReason,
+	tripStatus: Trip["status"],
+): string {
 	switch (kind) {
 		case "departed_with_open_seat":
-			return `Departure passed with a ${formatSeat(crewType)} open`;
+			// A trip in progress departed with a full crew and lost someone afterwards.
+			return `${tripStatus === "in_progress" ? "Under way" : "Departure passed"} with a ${formatSeat(crewType)} open`;
 		case "crew_deactivated":
 			return `${userName} is deactivated`;
 		case "crew_overlap":

@@ -1,6 +1,6 @@
-import type { CrewType } from "@crewlark/domain/users/user.schema";
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { TripSheetState } from "./trip-sheet.model";
 
 export type TabParams = {
 	Trips: undefined;
@@ -21,8 +21,7 @@ export type TripEditorParams =
 
 export type StackParams = {
 	Home: NavigatorScreenParams<TabParams> | undefined;
-	/** `assignCrewType` opens the Assign crew sheet. */
-	TripDetail: { tripId: string; assignCrewType?: CrewType };
+	TripDetail: { tripId: string; initialSheet?: TripSheetState };
 	TripHistory: { tripId: string };
 	TripEditor: TripEditorParams;
 	PastTrips: undefined;

@@ -1,11 +1,9 @@
 import { toMatchKey } from "@crewlark/domain/aircraft/aircraft.schema";
 import type { Api } from "@crewlark/domain/api/api";
 import type { Page } from "@crewlark/domain/api/common.schema";
-import { checkSeatOffer } from "@crewlark/domain/assignments/assignment-actions";
 import { listAttentionReasons } from "@crewlark/domain/trips/trip-attention";
 import { isCurrentTrip } from "@crewlark/domain/trips/trip-status";
 import { type Trip, TRIP_STATUS_LABELS, TRIP_STATUSES, type TripSummary } from "@crewlark/domain/trips/trip.schema";
-import type { CrewType } from "@crewlark/domain/users/user.schema";
 import type { DateRange } from "./date-range.model";
 
 export const TRIP_CATEGORIES = ["all", "attention", ...TRIP_STATUSES, "past"] as const;
@@ -77,13 +75,6 @@ export function filterSavedTrips(trips: Trip[], filters: TripFilters, now: Date)
 		...matchingTrips.filter(({ period }) => period === "current"),
 		...matchingTrips.filter(({ period }) => period === "past").reverse(),
 	];
-}
-
-/** The crew type to assign, when a new offer is what resolves the trip's first attention reason. */
-export function findCrewTypeToAssign(trip: TripSummary, now: Date): CrewType | undefined {
-	const [reason] = trip.attention;
-	const isSeatReason = reason?.kind === "seat_open" || reason?.kind === "departed_with_open_seat";
-	return isSeatReason && !checkSeatOffer(trip, reason.crewType, now) ? reason.crewType : undefined;
 }
 
 function getNextPosition(category: TripCategory, { period }: ListPosition, cursor: string | null): ListPosition | null {

@@ -28,6 +28,10 @@ test.each([
 	["san fran", "KSFO"],
 	["dubai", "OMDB"],
 	["geneva", "LSGG"],
+	["west palm", "KPBI"],
+	["vail", "KEGE"],
+	["turks and caicos", "MBPV"],
+	["st barts", "TFFJ"],
 ])("the first result for '%s' is %s", async (query, expected) => {
 	expect((await searchCodes(query))[0]).toBe(expected);
 });

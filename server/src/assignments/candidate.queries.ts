@@ -6,7 +6,7 @@ import { buildPageQuery, decodeCursor, joinConditions } from "../database/pagina
 import type { RouteRequest } from "../http/router";
 import { buildStartBound } from "../trips/trip-intervals";
 import { buildPageLimit } from "../trips/trip-page";
-import { buildUserSearchCondition } from "../users/user.queries";
+import { buildWordCondition } from "../users/user.queries";
 import { buildOverlappingTripsJson, OTHER_TRIP_JSON } from "./assignment-json";
 
 const candidateCursorSchema = z.tuple([z.boolean(), createVerbatimTextSchema(100), idSchema]);
@@ -52,7 +52,7 @@ export function buildCandidateListQuery(
 			sql`users.active and users.crew_type = ${crewType}`,
 			sql`users.id <> all (array(select user_id from assignments where trip_id = target.id and state in ('offered', 'accepted')))`,
 			// The picker shows no e-mail addresses, so only names match.
-			q && buildUserSearchCondition(q, "sort_name"),
+			q && buildWordCondition(q, "sort_name"),
 		])}`;
 	const pageQuery = buildPageQuery(
 		sql`

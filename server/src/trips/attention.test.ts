@@ -32,7 +32,7 @@ const listAttentionTrips = async () => (await admin.api.listTrips({ query: { att
 
 async function listReasons(trip) {
 	const item = (await listAttentionTrips()).find(({ id }) => id === trip.id);
-	return item ? item.attention.map(describeAttentionReason) : null;
+	return item ? item.attention.map((reason) => describeAttentionReason(reason, item.status)) : null;
 }
 
 /** Asserts that `act` announces the trip. Resolves to its reasons, or to null when it is not listed. */
@@ -110,6 +110,15 @@ test("a departure with an open seat appears and clears when the trip ends", asyn
 		"Departure passed with a pilot seat open",
 	]);
 	expect(await listReasonsAfter(trip, () => moveClock(server, trip.endAt))).toBeNull();
+});
+
+test("a trip in progress that loses a pilot is under way with a seat open", async () => {
+	const trip = await createCrewedTrip(server, admin, [pilot], { startInHours: 1 });
+	await moveClock(server, trip.startAt);
+	const params = { id: trip.assignments[0].id };
+	expect(await listReasonsAfter(trip, () => admin.api.withdrawAssignment({ params }))).toEqual([
+		"Under way with a pilot seat open",
+	]);
 });
 
 test("the count equals the length of the list", async () => {

@@ -39,6 +39,7 @@ test.each([
 	["(201) 555-0142", ["Émile Roux"]],
 	["m%a", ["Anne-Marie O’Neill", "Maya Chen"]],
 	["z_e", []],
+	["example", []],
 ])("the search %j finds %j", async (q, expectedNames) => {
 	expect(await listNames({ q })).toEqual(expectedNames);
 });

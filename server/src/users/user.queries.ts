@@ -33,11 +33,15 @@ export function buildUserQuery(userId: string): RawBuilder<User> {
 	return sql`select ${USER_JSON} from users where id = ${userId}`;
 }
 
-/** True when `column` of `users` contains every word of `searchText`. `search_text` holds name, e-mail and phone. */
-export function buildUserSearchCondition(
-	searchText: string,
-	column: "search_text" | "sort_name" = "search_text",
-): RawBuilder<boolean> {
+/** Matches name, e-mail and phone. The e-mail's domain is searched only when `searchText` contains "@" or ".". */
+export function buildUserSearchCondition(searchText: string): RawBuilder<boolean> {
+	const wordCondition = buildWordCondition(searchText, "search_text");
+	if (!/[@.]/.test(searchText)) return wordCondition;
+	return sql`(${wordCondition} or strpos(users.email, ${searchText.toLowerCase()}) > 0)`;
+}
+
+/** True when `column` of `users` contains every word of `searchText`. */
+export function buildWordCondition(searchText: string, column: "search_text" | "sort_name"): RawBuilder<boolean> {
 	const words = searchText.split(/[\s\p{Dash}]+/u);
 	// fold_text removes punctuation, which includes the wildcards of LIKE.
 	return sql`${sql.id("users", column)} like all (array(select '%' || app.fold_text(word) || '%' from unnest(${words}::text[]) as word))`;

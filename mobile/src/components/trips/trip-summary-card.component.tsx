@@ -32,10 +32,10 @@ export function TripSummaryCard({ trip, badge, ...cardProps }: TripSummaryCardPr
 		>
 			<View style={styles.row}>
 				<Tag appearance="outline" label={trip.aircraft.registration} />
-				<Text variant="secondary" color="textMuted" numberOfLines={1} style={styles.aircraftType}>
+				<Text variant="secondary" color="textMuted" numberOfLines={2} style={styles.aircraftType}>
 					{trip.aircraft.type}
 				</Text>
-				<CrewFill requirements={trip.requirements} />
+				{trip.status !== "cancelled" && <CrewFill requirements={trip.requirements} />}
 			</View>
 		</TripCard>
 	);
@@ -43,5 +43,5 @@ export function TripSummaryCard({ trip, badge, ...cardProps }: TripSummaryCardPr
 
 const styles = StyleSheet.create({
 	row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.sm },
-	aircraftType: { flexGrow: 1, flexBasis: 48 },
+	aircraftType: { flexGrow: 1, flexBasis: 68 },
 });

@@ -1,4 +1,3 @@
-import type { CrewType } from "@crewlark/domain/users/user.schema";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { IconButton } from "../../components/icon-button.component";
@@ -7,26 +6,24 @@ import { Screen } from "../../components/screen/screen.component";
 import { QueryView } from "../../components/states/query-view.component";
 import { TripDetailLayout } from "../../layouts/trips/trip-detail";
 import { DraftFooter } from "../../layouts/trips/trip-detail/extra/draft-footer.component";
-import type { TripDetailHandlers, TripSheetState } from "../../layouts/trips/trip-detail/extra/trip-detail-handlers";
+import type { TripDetailHandlers } from "../../layouts/trips/trip-detail/extra/trip-detail-handlers";
 import { TripSheet } from "../../layouts/trips/trip-detail/extra/trip-sheet.component";
+import type { TripSheetState } from "../../model/trip-sheet.model";
 import { useSession } from "../../store/session/session.hooks";
 import { useTrip } from "../../store/trips/trip.hooks";
 
 export interface AdminTripPaneProps {
 	tripId: string;
-	/** Opens the Assign crew sheet for this crew type. */
-	assignCrewType?: CrewType;
+	initialSheet?: TripSheetState;
 	onClose: () => void;
 }
 
 /** A trip as an admin manages it. It is read-only for a developer. */
-export function AdminTripPane({ tripId, assignCrewType, onClose }: AdminTripPaneProps) {
+export function AdminTripPane({ tripId, initialSheet, onClose }: AdminTripPaneProps) {
 	const navigation = useNavigation();
 	const isReadOnly = useSession().user.role !== "admin";
 	const query = useTrip(tripId);
-	const [sheet, setSheet] = useState<TripSheetState | null>(
-		assignCrewType ? { kind: "assign", crewType: assignCrewType } : null,
-	);
+	const [sheet, setSheet] = useState<TripSheetState | null>(initialSheet ?? null);
 	const tripCode = query.data?.code;
 	const managedTrip = isReadOnly ? undefined : query.data;
 

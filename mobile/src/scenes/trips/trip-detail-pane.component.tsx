@@ -4,9 +4,9 @@ import { ContractorTripPane } from "../my-trips/contractor-trip-pane.component";
 import { AdminTripPane, type AdminTripPaneProps } from "./admin-trip-pane.component";
 
 /** A trip's detail for the signed-in role, as a pushed screen or as a side pane. */
-export function TripDetailPane({ tripId, assignCrewType, onClose }: AdminTripPaneProps) {
+export function TripDetailPane({ tripId, initialSheet, onClose }: AdminTripPaneProps) {
 	const { role } = useSession().user;
 	useOpenTripNotices(tripId);
 	if (role === "contractor") return <ContractorTripPane key={tripId} tripId={tripId} onClose={onClose} />;
-	return <AdminTripPane key={tripId} tripId={tripId} assignCrewType={assignCrewType} onClose={onClose} />;
+	return <AdminTripPane key={tripId} tripId={tripId} initialSheet={initialSheet} onClose={onClose} />;
 }

@@ -65,7 +65,7 @@ export function TripsScene() {
 	);
 }
 
-/** `selectionKey` changes on every selection, so that the trip already open can reopen its Assign crew sheet. */
+/** `selectionKey` changes on every selection, so that the trip already open can reopen its `initialSheet`. */
 function useTripSelection() {
 	const navigation = useNavigation();
 	const pushDetailScreen = useCallback(

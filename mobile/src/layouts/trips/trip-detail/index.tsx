@@ -6,7 +6,9 @@ import { ScrollBody } from "../../../components/screen/scroll-body.component";
 import { RouteBand } from "../../../components/trips/route-band.component";
 import { TripStatusBadge } from "../../../components/trips/status-badge.component";
 import { LegsSection, NotesSection } from "../../../components/trips/trip-sections.component";
+import { canCoverRemainingLegs } from "../../../model/crew-roster.model";
 import { useClock } from "../../../store/clock.hooks";
+import { useIsOffline } from "../../../store/session/session.hooks";
 import { CrewSection } from "./extra/crew-section.component";
 import type { TripDetailProps } from "./extra/trip-detail-handlers";
 
@@ -20,7 +22,10 @@ interface TripDetailLayoutProps extends TripDetailProps {
 
 export function TripDetailLayout({ trip, isReadOnly, handlers, onRefresh }: TripDetailLayoutProps) {
 	const { now } = useClock();
+	const isOffline = useIsOffline();
 	const departureReason = listAttentionReasons(trip, now).find(({ kind }) => kind === "departed_with_open_seat");
+	const canCover = !isReadOnly && !isOffline && canCoverRemainingLegs(trip, now);
+	const coverAction = canCover ? { label: "Cover", onPress: () => handlers.openEditor("cover") } : undefined;
 	const areLegsFirst = trip.legs.length <= MAX_LEGS_ABOVE_CREW;
 
 	return (
@@ -28,7 +33,9 @@ export function TripDetailLayout({ trip, isReadOnly, handlers, onRefresh }: Trip
 			header={<RouteBand trip={trip} badge={<TripStatusBadge status={trip.status} />} />}
 			onRefresh={onRefresh}
 		>
-			{departureReason && <Banner tone="warning" message={describeAttentionReason(departureReason)} />}
+			{departureReason && (
+				<Banner tone="warning" message={describeAttentionReason(departureReason, trip.status)} action={coverAction} />
+			)}
 			{areLegsFirst && <LegsSection legs={trip.legs} />}
 			<CrewSection trip={trip} isReadOnly={isReadOnly} handlers={handlers} />
 			{!areLegsFirst && <LegsSection legs={trip.legs} />}

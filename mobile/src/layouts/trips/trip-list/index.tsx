@@ -1,4 +1,3 @@
-import type { CrewType } from "@crewlark/domain/users/user.schema";
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { PagedList } from "../../../components/screen/paged-list.component";
@@ -6,12 +5,13 @@ import { SectionHeader } from "../../../components/section-header.component";
 import { TripSummaryCard } from "../../../components/trips/trip-summary-card.component";
 import { SPACING } from "../../../model/metrics.model";
 import type { ListedTrip } from "../../../model/trip-list.model";
+import type { TripSheetState } from "../../../model/trip-sheet.model";
 import type { PagedQuery } from "../../../store/queries/paged-query.hooks";
 import { AttentionFooter } from "./extra/attention-footer.component";
 
 export interface TripSelection {
 	tripId: string;
-	assignCrewType?: CrewType;
+	initialSheet?: TripSheetState;
 }
 
 interface TripListLayoutProps {
@@ -59,7 +59,7 @@ const TripListCard = memo(function TripListCard({
 				<AttentionFooter
 					trip={trip}
 					isReadOnly={isReadOnly}
-					onPress={(assignCrewType) => onSelect({ tripId: trip.id, assignCrewType })}
+					onPress={(initialSheet) => onSelect({ tripId: trip.id, initialSheet })}
 				/>
 			}
 		/>

@@ -62,7 +62,7 @@ export function WeekTripRow({ trip, selectedDate, metrics, isWide, selected, onP
 					<Text variant="secondary" color="textMuted" style={styles.lineItem}>
 						{formatAircraft(trip)}
 					</Text>
-					<CrewFill requirements={trip.requirements} />
+					{trip.status !== "cancelled" && <CrewFill requirements={trip.requirements} />}
 				</View>
 			</View>
 			<ChangeTint entityId={trip.id} />

@@ -3,9 +3,11 @@ import { type Assignment, ASSIGNMENT_STATE_LABELS } from "@crewlark/domain/assig
 import { CREW_TYPE_LABELS } from "@crewlark/domain/users/user.schema";
 import { useDialPhone } from "../../../../components/dial-phone.hooks";
 import { ActionSheet, type SheetAction } from "../../../../components/sheets/action-sheet.component";
-import { formatCrewTypePlural } from "../../../../model/crew-roster.model";
+import { showToast } from "../../../../components/toast.component";
+import { formatCrewTypePlural, listAssignmentFlags } from "../../../../model/crew-roster.model";
 import { formatPhone } from "../../../../model/phone.model";
 import { useClock } from "../../../../store/clock.hooks";
+import { useReminder } from "../../../notifications/delivery-status/extra/reminder.hooks";
 import type { TripDetailProps } from "./trip-detail-handlers";
 
 interface AssignmentActionsSheetProps extends TripDetailProps {
@@ -16,11 +18,23 @@ interface AssignmentActionsSheetProps extends TripDetailProps {
 export function AssignmentActionsSheet({ trip, assignment, handlers, onClose }: AssignmentActionsSheetProps) {
 	const { now } = useClock();
 	const dialPhone = useDialPhone();
+	const reminder = useReminder(trip, assignment);
 	const { id: assignmentId, userId, userName, userPhone, userActive, crewType, state } = assignment;
 	const { canReplace, canWithdraw } = getAssignmentActions(trip, assignment, now);
+	const isInactiveOffer = listAssignmentFlags(trip, assignment, now).some(({ kind }) => kind === "inactive_offer");
 	const canOfferSeat = state !== "accepted" && !checkSeatOffer(trip, crewType, now);
 
 	const actions: (SheetAction | false)[] = [
+		reminder !== null &&
+			!isInactiveOffer && {
+				title: `Remind${reminder.delayText}`,
+				icon: "notifications-outline",
+				disabled: reminder.isRateLimited,
+				onPress: () =>
+					reminder.sendReminder(() =>
+						showToast({ title: "Reminder sent", body: `Its delivery shows under ${userName}.` }),
+					),
+			},
 		userActive && {
 			title: "Message",
 			icon: "chatbubble-outline",

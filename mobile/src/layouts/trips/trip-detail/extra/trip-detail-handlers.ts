@@ -1,11 +1,5 @@
 import type { Trip } from "@crewlark/domain/trips/trip.schema";
-import type { CrewType } from "@crewlark/domain/users/user.schema";
-
-/** Holds ids and not rows, so that an open sheet follows live changes. */
-export type TripSheetState =
-	| { kind: "actions" | "delay" | "duplicate" | "cancel" | "complete" }
-	| { kind: "assign"; crewType: CrewType }
-	| { kind: "assignment" | "replace" | "withdraw"; assignmentId: string };
+import type { TripSheetState } from "../../../../model/trip-sheet.model";
 
 export interface TripDetailHandlers {
 	openSheet: (sheet: TripSheetState) => void;

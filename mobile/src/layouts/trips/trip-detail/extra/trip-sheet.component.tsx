@@ -1,10 +1,11 @@
+import type { TripSheetState } from "../../../../model/trip-sheet.model";
 import { DelayLegsSheet } from "../../../trip-editor/delay-legs";
 import { DuplicateTripSheet } from "../../../trip-editor/duplicate-trip";
 import { AssignCrewSheet } from "../../assign-crew";
 import { AssignmentActionsSheet } from "./assignment-actions-sheet.component";
 import { CancelTripSheet, CompleteTripSheet, WithdrawAssignmentSheet } from "./confirmation-sheets.component";
 import { TripActionsSheet } from "./trip-actions-sheet.component";
-import type { TripDetailProps, TripSheetState } from "./trip-detail-handlers";
+import type { TripDetailProps } from "./trip-detail-handlers";
 
 interface TripSheetProps extends TripDetailProps {
 	sheet: TripSheetState;

@@ -1,19 +1,18 @@
 import { describeAttentionReason } from "@crewlark/domain/trips/trip-attention";
 import type { TripSummary } from "@crewlark/domain/trips/trip.schema";
-import type { CrewType } from "@crewlark/domain/users/user.schema";
 import { Icon } from "../../../../components/icon.component";
 import { Text } from "../../../../components/text.component";
 import { createThemedStyles } from "../../../../components/theme.hooks";
 import { Touchable } from "../../../../components/touchable.component";
 import { WrappingRow } from "../../../../components/wrapping-row.component";
 import { SPACING } from "../../../../model/metrics.model";
-import { findCrewTypeToAssign } from "../../../../model/trip-list.model";
+import { findAttentionSheet, type TripSheetState } from "../../../../model/trip-sheet.model";
 import { useClock } from "../../../../store/clock.hooks";
 
 interface AttentionFooterProps {
 	trip: TripSummary;
 	isReadOnly: boolean;
-	onPress: (assignCrewType: CrewType | undefined) => void;
+	onPress: (sheet: TripSheetState | undefined) => void;
 }
 
 /** States the most severe reason why `trip` needs attention, and leads to its fix. */
@@ -22,10 +21,10 @@ export function AttentionFooter({ trip, isReadOnly, onPress }: AttentionFooterPr
 	const { now } = useClock();
 	const [reason, ...otherReasons] = trip.attention;
 	if (!reason) return null;
-	const assignCrewType = isReadOnly ? undefined : findCrewTypeToAssign(trip, now);
+	const sheet = isReadOnly ? undefined : findAttentionSheet(trip, now);
 
 	return (
-		<Touchable onPress={() => onPress(assignCrewType)} style={styles.footer}>
+		<Touchable onPress={() => onPress(sheet)} style={styles.footer}>
 			<Icon name="alert-circle" size={16} color="warning" />
 			<WrappingRow
 				style={styles.reason}
@@ -38,7 +37,7 @@ export function AttentionFooter({ trip, isReadOnly, onPress }: AttentionFooterPr
 				}
 			>
 				<Text variant="secondary" weight="semibold" color="warning">
-					{describeAttentionReason(reason)}
+					{describeAttentionReason(reason, trip.status)}
 				</Text>
 			</WrappingRow>
 			<Icon name="chevron-forward" size={16} />
