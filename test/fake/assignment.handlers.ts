@@ -36,7 +36,7 @@ import {
 import { searchUsers } from "./user.handlers";
 
 export const assignmentHandlers: FakeHandlers = {
-	/** `nearestTrip` is a hint that only the server computes. */
+	/** `offeredTrips` and `nearestTrip` are hints that only the server computes. */
 	listCandidates({ state }, { params, query }) {
 		const trip = getStaffTrip(state, params.id);
 		const candidates = searchUsers(state, { crewType: query.crewType })
@@ -44,6 +44,7 @@ export const assignmentHandlers: FakeHandlers = {
 			.map((user) => ({
 				...user,
 				overlappingTrips: listOverlappingTrips(state, trip, user.id),
+				offeredTrips: [],
 				nearestTrip: null,
 				hasDeclined: trip.assignments.some(({ userId, state }) => userId === user.id && state === "declined"),
 			}));

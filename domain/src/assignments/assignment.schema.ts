@@ -50,6 +50,8 @@ export const candidateSchema = z.object({
 	name: z.string(),
 	crewType: crewTypeSchema,
 	overlappingTrips: z.array(tripReferenceSchema),
+	/** Overlapping published trips whose offer the person has not answered. */
+	offeredTrips: z.array(tripReferenceSchema),
 	/** The accepted, non-overlapping trip that is closest in time, before or after. */
 	nearestTrip: tripReferenceSchema.nullable(),
 	hasDeclined: z.boolean(),

@@ -13,12 +13,17 @@ test.each([
 	[buildTrip("2027-05-10", "2027-05-11"), "Next trip Mon 10 May"],
 	[buildTrip("2028-01-03"), "Next trip Mon 3 Jan 2028"],
 ])("the nearest trip %j reads %s", (nearestTrip, expected) => {
-	expect(describeAvailability({ overlappingTrips: [], nearestTrip }, TRIP, TODAY)).toBe(expected);
+	expect(describeAvailability({ overlappingTrips: [], offeredTrips: [], nearestTrip }, TRIP, TODAY)).toBe(expected);
 });
 
 test("an overlapping trip is described instead of the nearest one", () => {
 	const candidate = { overlappingTrips: [buildTrip("2027-05-09", "2027-05-11")], nearestTrip: buildTrip("2027-05-14") };
 	expect(describeAvailability(candidate, TRIP, TODAY)).toBe("Away Sun 9 – Tue 11 May");
+});
+
+test("an unanswered offer at the same time is described instead of the nearest trip", () => {
+	const candidate = { overlappingTrips: [], offeredTrips: [TRIP], nearestTrip: buildTrip("2027-05-14") };
+	expect(describeAvailability(candidate, TRIP, TODAY)).toBe("Also offered CL-7 then");
 });
 
 test("free people come first, and a selected person is listed exactly once", () => {

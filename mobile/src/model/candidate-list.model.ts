@@ -36,9 +36,9 @@ export function groupCandidates(
 	].filter((group) => group.candidates.length > 0);
 }
 
-/** Describes the candidate's overlapping trip, or the trip that is nearest to `trip`. */
+/** Describes the candidate's overlapping trip or offer, or else the trip that is nearest to `trip`. */
 export function describeAvailability(
-	{ overlappingTrips, nearestTrip }: Pick<Candidate, "overlappingTrips" | "nearestTrip">,
+	{ overlappingTrips, offeredTrips, nearestTrip }: Pick<Candidate, "overlappingTrips" | "offeredTrips" | "nearestTrip">,
 	trip: TripReference,
 	today: string,
 ): string {
@@ -47,6 +47,7 @@ export function describeAvailability(
 	if (overlappingTrips.length > 0) {
 		return `Away ${overlappingTrips.map(({ startDate, endDate }) => formatDates(startDate, endDate)).join(" and ")}`;
 	}
+	if (offeredTrips.length > 0) return `Also offered ${offeredTrips.map(({ code }) => code).join(" and ")} then`;
 	if (!nearestTrip) return "No other trips";
 	if (nearestTrip.endDate < today) return `Last trip ended ${formatDates(nearestTrip.endDate)}`;
 

@@ -31,11 +31,19 @@ const NEAREST_TRIP_JSON = sql`(
 		) as neighbor
 		order by gap, trip_end_at limit 1))`;
 
+const OFFERED_TRIPS_JSON = sql`array(
+	select ${OTHER_TRIP_JSON} from trips as other_trip
+	where other_trip.status = 'published' and other_trip.id = any (array(
+		select trip_id from assignments
+		where user_id = candidate.id and state = 'offered' and trip_end_at > trip.start_at and trip_start_at < trip.end_at))
+	order by other_trip.code)`;
+
 const CANDIDATE_JSON = sql`json_build_object(
 	'id', candidate.id,
 	'name', candidate.name,
 	'crewType', candidate.crew_type,
 	'overlappingTrips', case when candidate.is_busy then ${buildOverlappingTripsJson(sql`candidate.id`)} else '[]' end,
+	'offeredTrips', ${OFFERED_TRIPS_JSON},
 	'nearestTrip', ${NEAREST_TRIP_JSON},
 	'hasDeclined', candidate.id = any (array(select user_id from assignments where trip_id = trip.id and state = 'declined')))`;
 

@@ -22,7 +22,10 @@ beforeAll(async () => {
 	}
 	const decliner = await createPilot("dana Declined");
 	await declineOffer(decliner, await offerSeat(admin, trip, decliner));
-	await createPilot("Zoë Free");
+	const freePilot = await createPilot("Zoë Free");
+	for (const [code, startInHours] of Object.entries({ CONCURRENT: 1001, UNRELATED: 1200 })) {
+		await offerSeat(admin, await createPublishedTrip(server, admin, { code, startInHours }), freePilot);
+	}
 
 	await offerSeat(admin, trip, await createPilot("Already Offered"));
 	await admin.api.deactivateUser({ params: { id: (await createPilot("Not Active")).id }, body: {} });
@@ -48,6 +51,7 @@ test.each([
 	["abe", { overlappingTrips: [{ code: "TOUR" }], nearestTrip: null, hasDeclined: false }],
 	["emile", { overlappingTrips: [], nearestTrip: { code: "NEAREST" }, hasDeclined: false }],
 	["DANA", { overlappingTrips: [], nearestTrip: null, hasDeclined: true }],
+	["zoe", { overlappingTrips: [], offeredTrips: [{ code: "CONCURRENT" }] }],
 ])("the search %s finds a person with %j", async (q, expected) => {
 	expect((await listCandidates({ q })).items).toMatchObject([expected]);
 });
