@@ -96,6 +96,7 @@ test("resizing keeps the selected trip, the open picker and its selection", asyn
 	await expect(page.getByLabel(`Trip ${trip.code}`)).toBeHidden();
 	await expect(getCandidate(page, pilot.name)).toBeChecked();
 	await pressButton(page, "Close");
+	await pressButton(page, "Discard");
 	await expect(getTripSummary(page)).toBeVisible();
 
 	await page.setViewportSize(VIEWPORTS.tablet);

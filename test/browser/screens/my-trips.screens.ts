@@ -43,7 +43,7 @@ test.describe("with the sample firm", () => {
 
 	defineScreen("my-trips-what-changed", async (fixtures) => {
 		const { page } = await openMyTrips(fixtures);
-		await pressButton(page, /Review$/);
+		await pressButton(page, /^Times changed.*Review$/);
 		await getWhatChangedCard(page).waitFor();
 		return page;
 	});

@@ -12,7 +12,7 @@ import { useClock } from "../../../../store/clock.hooks";
 import { DeliveryText } from "../../delivery-status/extra/delivery-text.component";
 import { NoticeKindIcon } from "../../notice-kind";
 
-const MAX_LINE_COUNT = 3;
+const MAX_LINE_COUNT = 4;
 
 export function NoticeRow({ notice, selected, onPress }: { notice: Notice; selected: boolean; onPress: () => void }) {
 	const styles = useStyles();
