@@ -4,15 +4,17 @@ import {
 	cancelTrip,
 	createCrewedTrip,
 	createPublishedTrip,
+	declineOffer,
 	delayTrip,
 	offerSeat,
 	withdrawAssignment,
 } from "../../support/trip-fixtures";
-import { getButton, getVisibleText, pressButton } from "../support/actions";
+import { getButton, getVisibleText, pressButton, signInWithCode } from "../support/actions";
 import { defineScreen } from "../support/define-screen";
 import { VIEWPORTS } from "../support/environment";
 import { test } from "../support/fixtures";
 import { getWhatChangedCard } from "../support/my-trips-actions";
+import { SERVER_ERROR_RESPONSE, stubResponse } from "../support/stub-response";
 import { getTripSummary, openTrip } from "../support/trip-actions";
 import { buildTwelveLegTrip } from "../support/worst-case-trips";
 
@@ -52,6 +54,40 @@ test.describe("with the sample firm", () => {
 defineScreen("my-trips-empty", async ({ server, openApp }) => {
 	const { page } = await openApp(await server.createUser("contractor"));
 	await getVisibleText(page, "No assignments yet").waitFor();
+	return page;
+});
+
+defineScreen("my-trips-past", async ({ server, openApp }) => {
+	const admin = await server.createUser("admin");
+	const pilot = await server.createUser("contractor");
+	for (const startInHours of [100, 200, 300, 400]) {
+		await declineOffer(pilot, (await offerNewTrip(server, admin, pilot, { startInHours })).offer);
+	}
+	const { page } = await openApp(pilot);
+	await pressButton(page, "See all");
+	await page
+		.getByRole("group", { name: /^Trip / })
+		.nth(3)
+		.waitFor();
+	return page;
+});
+
+defineScreen("my-trips-loading", async ({ server, openApp }) => {
+	const pilot = await server.createUser("contractor");
+	const { page } = await openApp(null);
+	// Leaves the list requests unanswered.
+	await page.route(/\/me\/trips/, () => undefined);
+	await signInWithCode(page, server.mailbox, pilot.email);
+	await page.getByRole("progressbar", { name: "Loading" }).waitFor();
+	return page;
+});
+
+defineScreen("my-trips-error", async ({ server, openApp }) => {
+	const pilot = await server.createUser("contractor");
+	const { page } = await openApp(null);
+	await stubResponse(page, /^\/me\/trips$/, SERVER_ERROR_RESPONSE);
+	await signInWithCode(page, server.mailbox, pilot.email);
+	await getButton(page, "Retry").waitFor();
 	return page;
 });
 

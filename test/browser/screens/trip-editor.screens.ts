@@ -10,6 +10,7 @@ import {
 	openTripAction,
 } from "../support/editor-actions";
 import { test } from "../support/fixtures";
+import { FORBIDDEN_RESPONSE, stubResponse } from "../support/stub-response";
 
 test.use({ hasSampleFirm: true });
 
@@ -64,6 +65,16 @@ defineScreen("trip-editor-errors", async (fixtures) => {
 	await chooseAirport(page, 2, "To", "ZZ99");
 	await pressButton(page, "Close");
 	await pressButton(page, "Publish");
+	return page;
+});
+
+defineScreen("trip-editor-load-error", async (fixtures) => {
+	const admin = await fixtures.getSampleUser("Dana Whitlock");
+	const { page, trip } = await openSampleTripAction(fixtures, "Edit trip");
+	await stubResponse(page, new RegExp(`^/trips/${trip.id}$`), FORBIDDEN_RESPONSE);
+	// The live update makes the editor request the trip again.
+	await delayTrip(admin, trip, 2);
+	await getVisibleText(page, "You don’t have access to this").waitFor();
 	return page;
 });
 

@@ -1,8 +1,9 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import type { Page } from "@playwright/test";
-import { applyDisplay } from "./display";
+import { applyDisplay, LARGE_TEXT_DISPLAY } from "./display";
 import { VIEWPORTS } from "./environment";
 import { expect, type Fixtures, test } from "./fixtures";
+import { listLayoutFaults } from "./layout-faults";
 import { saveScreenshots } from "./screenshots";
 
 type OpenScreen = (fixtures: Pick<Fixtures, "server" | "openApp" | "getSampleUser">) => Promise<Page>;
@@ -18,6 +19,8 @@ export function defineScreen(name: string, openScreen: OpenScreen): void {
 
 		await applyDisplay(page, { viewport: VIEWPORTS.phone, colorScheme: "light" });
 		expect(await listSeriousViolations(page)).toEqual([]);
+		await applyDisplay(page, LARGE_TEXT_DISPLAY);
+		await expect.poll(() => listLayoutFaults(page)).toEqual([]);
 		await applyDisplay(page, { viewport: VIEWPORTS.tabletLandscape, colorScheme: "dark" });
 		expect(await listSeriousViolations(page)).toEqual([]);
 	});

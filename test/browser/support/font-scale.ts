@@ -40,6 +40,7 @@ function bindTextSizes({ selector, scaleProperty }: { selector: string; scalePro
 		if (findProp(element, "allowFontScaling") === false) return [];
 		const maxScale = findProp(element, "maxFontSizeMultiplier") || "infinity";
 		return ["font-size", "line-height"]
+			.filter((property) => !element.style.getPropertyValue(property).includes(scaleProperty))
 			.map((property) => ({ property, baseSize: getComputedStyle(element).getPropertyValue(property) }))
 			.filter(({ baseSize }) => baseSize.endsWith("px"))
 			.map(({ property, baseSize }) => ({
@@ -49,17 +50,17 @@ function bindTextSizes({ selector, scaleProperty }: { selector: string; scalePro
 			}));
 	}
 
-	const boundElements = new WeakSet<HTMLElement>();
-	function bindNewElements(): void {
-		const newElements = [...document.querySelectorAll<HTMLElement>(selector)].filter(
-			(element) => !boundElements.has(element),
-		);
-		newElements.forEach((element) => boundElements.add(element));
-		for (const { element, property, value } of newElements.flatMap(listScaledStyles)) {
+	function bindUnscaledSizes(): void {
+		const elements = [...document.querySelectorAll<HTMLElement>(selector)];
+		for (const { element, property, value } of elements.flatMap(listScaledStyles)) {
 			element.style.setProperty(property, value);
 		}
 	}
 
-	bindNewElements();
-	new MutationObserver(bindNewElements).observe(document.body, { childList: true, subtree: true });
+	bindUnscaledSizes();
+	// React adds elements, and overwrites the bound size of an element whose own size changes.
+	new MutationObserver((records) => {
+		if (records.some(({ type, target }) => type === "childList" || (target as Element).matches(selector)))
+			bindUnscaledSizes();
+	}).observe(document.body, { subtree: true, childList: true, attributeFilter: ["style"] });
 }

@@ -11,6 +11,8 @@ import { SheetHeader, type SheetHeaderProps } from "./sheet-header.component";
 
 const ANIMATION_CONFIG = { duration: 220 };
 const ESTIMATED_HANDLE_HEIGHT = 64;
+/** Not part of `topInset`: after a rotation the library ignores a move to position 0, leaving the sheet off screen. */
+const TOP_GAP = SPACING.md;
 
 /** False while a bottom sheet slides in. Focusing an input before then displaces the sheet. */
 export const HasSheetOpenedContext = createContext(true);
@@ -38,8 +40,7 @@ export function BottomSheetFrame({ header, isHeaderVisible, tall, canSlideClosed
 	const keyboardHeight = useKeyboardHeight();
 	const [handleHeight, setHandleHeight] = useState(ESTIMATED_HANDLE_HEIGHT);
 	const [hasOpened, setHasOpened] = useState(false);
-	const topInset = insets.top + SPACING.md;
-	const maxHeight = window.height - topInset - handleHeight - keyboardHeight;
+	const maxHeight = window.height - insets.top - TOP_GAP - handleHeight - keyboardHeight;
 
 	return (
 		<HandleContext value={{ header, isHeaderVisible, canSlideClosed, onHeightChange: setHandleHeight }}>
@@ -53,7 +54,7 @@ export function BottomSheetFrame({ header, isHeaderVisible, tall, canSlideClosed
 				// Only the handle drags, so lists and picker wheels keep their own gestures.
 				enableContentPanningGesture={false}
 				keyboardBlurBehavior="restore"
-				topInset={topInset}
+				topInset={insets.top}
 				handleComponent={Handle}
 				backgroundComponent={Background}
 				style={{ marginHorizontal: Math.max(insets.left, insets.right, (window.width - MAX_CONTENT_WIDTH) / 2) }}

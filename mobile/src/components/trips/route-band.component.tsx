@@ -6,7 +6,7 @@ import { getRouteEndpoints } from "../../model/itinerary.model";
 import { SPACING } from "../../model/metrics.model";
 import { useClock } from "../../store/clock.hooks";
 import { RouteArc } from "../brand/route-arc.component";
-import { useFontScale, useHasLargeText } from "../font-scale.hooks";
+import { useHasLargeText } from "../font-scale.hooks";
 import { BrandBand } from "../screen/brand-band.component";
 import { Tag } from "../tag.component";
 import { Text } from "../text.component";
@@ -22,7 +22,7 @@ interface RouteBandProps {
 /** The navy band at the top of a trip's detail: its airports, dates, aircraft and `badge`. */
 export function RouteBand({ trip, badge }: RouteBandProps) {
 	const isStacked = useHasLargeText();
-	const flexBasis = MIN_AIRCRAFT_TYPE_WIDTH * useFontScale();
+	const flexBasis = isStacked ? "auto" : MIN_AIRCRAFT_TYPE_WIDTH;
 	const [arcWidth, setArcWidth] = useState(0);
 	const { origin, destination, isRoundTrip } = getRouteEndpoints(trip.legs);
 	const dates = formatDateRange(trip.startDate, trip.endDate, { showWeekday: false, currentDate: useClock().today });

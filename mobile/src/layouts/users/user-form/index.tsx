@@ -5,12 +5,10 @@ import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { Controller, useForm, useWatch } from "react-hook-form";
 import type { ScrollView } from "react-native";
 import type { z } from "zod";
-import { Button } from "../../../components/button.component";
+import { CommandButton } from "../../../components/command-button.component";
 import { FormTextField } from "../../../components/fields/form-text-field.component";
 import type { SheetHeaderProps } from "../../../components/sheets/sheet-header.component";
 import { Sheet } from "../../../components/sheets/sheet.component";
-import { CommandStatus } from "../../../components/states/command-status.component";
-import { useIsOffline } from "../../../store/session/session.hooks";
 import type { AccountValues } from "../../../store/users/user-commands.hooks";
 import { CrewTypeField, RoleField } from "./extra/role-fields.component";
 
@@ -24,7 +22,6 @@ interface UserFormProps extends SheetHeaderProps {
 
 /** The sheet that invites or edits a user. Render it in a component wrapped by `createSheet`. */
 export function UserForm({ defaultValues, emailHint, submitLabel, onSubmit, ...header }: UserFormProps) {
-	const isOffline = useIsOffline();
 	const [submitError, setSubmitError] = useState<Error | null>(null);
 	const { control, formState, handleSubmit, setError, setFocus } = useForm({
 		resolver: zodResolver(invitationInputSchema),
@@ -59,15 +56,11 @@ export function UserForm({ defaultValues, emailHint, submitLabel, onSubmit, ...h
 			scrollRef={scrollRef}
 			hasUnsavedInput={formState.isDirty}
 			footer={
-				<>
-					<CommandStatus error={submitError} />
-					<Button
-						label={submitLabel}
-						loading={formState.isSubmitting}
-						disabled={isOffline}
-						onPress={() => void submitForm()}
-					/>
-				</>
+				<CommandButton
+					label={submitLabel}
+					command={{ isPending: formState.isSubmitting, error: submitError }}
+					onPress={() => void submitForm()}
+				/>
 			}
 		>
 			<FormTextField

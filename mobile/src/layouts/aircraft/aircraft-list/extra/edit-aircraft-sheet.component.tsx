@@ -2,15 +2,13 @@ import { type Aircraft, aircraftTypeSchema } from "@crewlark/domain/aircraft/air
 import { zodResolver } from "@hookform/resolvers/zod";
 import { Controller, useForm } from "react-hook-form";
 import { z } from "zod";
-import { Button } from "../../../../components/button.component";
 import { Card } from "../../../../components/card.component";
+import { CommandButton } from "../../../../components/command-button.component";
 import { FormTextField } from "../../../../components/fields/form-text-field.component";
 import { createSheet } from "../../../../components/sheets/sheet-host.component";
 import { Sheet } from "../../../../components/sheets/sheet.component";
-import { CommandStatus } from "../../../../components/states/command-status.component";
 import { SwitchRow } from "../../../../components/toggle-rows.component";
 import { useUpdateAircraft } from "../../../../store/aircraft/aircraft.hooks";
-import { useIsOffline } from "../../../../store/session/session.hooks";
 
 const aircraftFormSchema = z.object({ type: aircraftTypeSchema, active: z.boolean() });
 
@@ -21,7 +19,6 @@ export const EditAircraftSheet = createSheet(function EditAircraftSheet({
 	aircraft: Aircraft;
 	onClose: () => void;
 }) {
-	const isOffline = useIsOffline();
 	const updateAircraft = useUpdateAircraft(aircraft);
 	const { control, handleSubmit, formState } = useForm({
 		resolver: zodResolver(aircraftFormSchema),
@@ -34,17 +31,7 @@ export const EditAircraftSheet = createSheet(function EditAircraftSheet({
 			title={aircraft.registration}
 			hasUnsavedInput={formState.isDirty}
 			onClose={onClose}
-			footer={
-				<>
-					<CommandStatus error={updateAircraft.error} />
-					<Button
-						label="Save"
-						loading={updateAircraft.isPending}
-						disabled={isOffline}
-						onPress={() => void submitForm()}
-					/>
-				</>
-			}
+			footer={<CommandButton label="Save" command={updateAircraft} onPress={() => void submitForm()} />}
 		>
 			<FormTextField
 				control={control}

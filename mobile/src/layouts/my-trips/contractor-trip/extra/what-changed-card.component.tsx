@@ -2,23 +2,20 @@ import { formatTimeAgo } from "@crewlark/domain/time/time-format";
 import { listCrewChanges } from "@crewlark/domain/trips/trip-change";
 import type { PendingChange, Trip } from "@crewlark/domain/trips/trip.schema";
 import { View } from "react-native";
-import { Button } from "../../../../components/button.component";
 import { Card } from "../../../../components/card.component";
+import { CommandButton } from "../../../../components/command-button.component";
 import { Icon } from "../../../../components/icon.component";
-import { CommandStatus } from "../../../../components/states/command-status.component";
 import { Text } from "../../../../components/text.component";
 import { createThemedStyles } from "../../../../components/theme.hooks";
 import { ChangeList } from "../../../../components/trips/change-list.component";
 import { SPACING } from "../../../../model/metrics.model";
 import { useClock } from "../../../../store/clock.hooks";
 import { useAcknowledgeChange, useIsEditUnread } from "../../../../store/my-trips/trip-responses.hooks";
-import { useIsOffline } from "../../../../store/session/session.hooks";
 
 /** The net change since the contractor last acknowledged `trip`. */
 export function WhatChangedCard({ trip, change }: { trip: Trip; change: PendingChange }) {
 	const styles = useStyles();
 	const { now } = useClock();
-	const isOffline = useIsOffline();
 	const isEditUnread = useIsEditUnread(trip.version);
 	const acknowledgeChange = useAcknowledgeChange(trip.id);
 
@@ -35,11 +32,10 @@ export function WhatChangedCard({ trip, change }: { trip: Trip; change: PendingC
 			</View>
 			<View style={styles.body}>
 				<ChangeList changes={listCrewChanges(change.before, trip)} />
-				<CommandStatus error={acknowledgeChange.error} />
-				<Button
+				<CommandButton
 					label="Got it"
-					loading={acknowledgeChange.isPending}
-					disabled={isOffline || isEditUnread}
+					disabled={isEditUnread}
+					command={acknowledgeChange}
 					onPress={() => acknowledgeChange.mutate(trip.version)}
 				/>
 			</View>

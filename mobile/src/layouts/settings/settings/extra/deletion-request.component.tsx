@@ -1,10 +1,8 @@
 import type { Role } from "@crewlark/domain/users/user.schema";
-import { Button } from "../../../../components/button.component";
+import { CommandButton } from "../../../../components/command-button.component";
 import { ConfirmSheet } from "../../../../components/sheets/confirm-sheet.component";
-import { CommandStatus } from "../../../../components/states/command-status.component";
 import { DeletionRequestCard } from "../../../../components/users/deletion-request-card.component";
 import { DeletionSummary } from "../../../../components/users/deletion-summary.component";
-import { useIsOffline } from "../../../../store/session/session.hooks";
 import { useSetDeletionRequest } from "../../../../store/settings/profile-commands.hooks";
 
 export function RequestDeletionSheet({ role, onClose }: { role: Role; onClose: () => void }) {
@@ -26,16 +24,13 @@ export function RequestDeletionSheet({ role, onClose }: { role: Role; onClose: (
 }
 
 export function PendingDeletionRequest({ role, requestedAt }: { role: Role; requestedAt: string }) {
-	const isOffline = useIsOffline();
 	const setDeletionRequest = useSetDeletionRequest();
 	return (
 		<DeletionRequestCard requestedAt={requestedAt} message={describePendingRequest(role)}>
-			<CommandStatus error={setDeletionRequest.error} />
-			<Button
+			<CommandButton
 				appearance="outline"
 				label="Take back request"
-				loading={setDeletionRequest.isPending}
-				disabled={isOffline}
+				command={setDeletionRequest}
 				onPress={() => setDeletionRequest.mutate({ isRequested: false })}
 			/>
 		</DeletionRequestCard>

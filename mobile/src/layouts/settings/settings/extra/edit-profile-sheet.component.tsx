@@ -2,14 +2,12 @@ import { profileInputSchema, type User } from "@crewlark/domain/users/user.schem
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
-import { Button } from "../../../../components/button.component";
+import { CommandButton } from "../../../../components/command-button.component";
 import { FormTextField } from "../../../../components/fields/form-text-field.component";
 import { createSheet } from "../../../../components/sheets/sheet-host.component";
 import { Sheet } from "../../../../components/sheets/sheet.component";
-import { CommandStatus } from "../../../../components/states/command-status.component";
 import { formatPhone } from "../../../../model/phone.model";
 import { pickChangedValues } from "../../../../model/user.model";
-import { useIsOffline } from "../../../../store/session/session.hooks";
 import { useUpdateProfile } from "../../../../store/settings/profile-commands.hooks";
 
 export const EditProfileSheet = createSheet(function EditProfileSheet({
@@ -21,7 +19,6 @@ export const EditProfileSheet = createSheet(function EditProfileSheet({
 }) {
 	// Live updates change `profile` while the form is open.
 	const [initialProfile] = useState(profile);
-	const isOffline = useIsOffline();
 	const updateProfile = useUpdateProfile();
 	const { control, formState, handleSubmit, setFocus } = useForm({
 		resolver: zodResolver(profileInputSchema),
@@ -36,17 +33,7 @@ export const EditProfileSheet = createSheet(function EditProfileSheet({
 			title="Edit profile"
 			hasUnsavedInput={formState.isDirty}
 			onClose={onClose}
-			footer={
-				<>
-					<CommandStatus error={updateProfile.error} />
-					<Button
-						label="Save"
-						loading={updateProfile.isPending}
-						disabled={isOffline}
-						onPress={() => void submitForm()}
-					/>
-				</>
-			}
+			footer={<CommandButton label="Save" command={updateProfile} onPress={() => void submitForm()} />}
 		>
 			<FormTextField
 				control={control}

@@ -1,9 +1,8 @@
 import type { Assignment } from "@crewlark/domain/assignments/assignment.schema";
 import { checkTripTakesOffers } from "@crewlark/domain/trips/trip-actions";
 import { StyleSheet, View } from "react-native";
-import { Button } from "../../../../components/button.component";
 import { Card, CardGroup } from "../../../../components/card.component";
-import { CommandStatus } from "../../../../components/states/command-status.component";
+import { CommandButton } from "../../../../components/command-button.component";
 import { Text } from "../../../../components/text.component";
 import { CrewFill } from "../../../../components/trips/crew-fill.component";
 import { DetailSection } from "../../../../components/trips/trip-sections.component";
@@ -11,7 +10,6 @@ import { buildCrewRoster } from "../../../../model/crew-roster.model";
 import { SPACING } from "../../../../model/metrics.model";
 import { formatCount } from "../../../../model/plural.model";
 import { useClock } from "../../../../store/clock.hooks";
-import { useIsOffline } from "../../../../store/session/session.hooks";
 import { useReleaseOffers } from "../../../../store/trips/crewing.hooks";
 import { AssignmentRow } from "./assignment-row.component";
 import { OpenSeatRow } from "./open-seat-row.component";
@@ -68,19 +66,14 @@ export function CrewSection(props: TripDetailProps & { isReadOnly: boolean }) {
 }
 
 function ReleaseOffersButton({ tripId, offers }: { tripId: string; offers: Assignment[] }) {
-	const isOffline = useIsOffline();
 	const command = useReleaseOffers(tripId);
 	return (
-		<>
-			<CommandStatus error={command.error} />
-			<Button
-				appearance="outline"
-				label={`Release ${formatCount(offers.length, "other offer")}`}
-				loading={command.isPending}
-				disabled={isOffline}
-				onPress={() => command.mutate(offers)}
-			/>
-		</>
+		<CommandButton
+			appearance="outline"
+			label={`Release ${formatCount(offers.length, "other offer")}`}
+			command={command}
+			onPress={() => command.mutate(offers)}
+		/>
 	);
 }
 
