@@ -1,11 +1,10 @@
-import { View } from "react-native";
+import { Text, View } from "react-native";
 import type { BarSegment } from "../../model/calendar-lanes.model";
 import { computeBarFrame, type GridMetrics, MAX_GRID_FONT_SCALE } from "../../model/calendar-metrics.model";
 import { chooseBarLabel } from "../../model/calendar-trips.model";
 import type { DisplayStatus } from "../../model/display-status.model";
-import { RADIUS } from "../../model/metrics.model";
+import { FONT_FAMILY, RADIUS, TYPOGRAPHY } from "../../model/metrics.model";
 import { Icon } from "../icon.component";
-import { Text } from "../text.component";
 import { createThemedStyles, useColors } from "../theme.hooks";
 import { getBarAppearance } from "./bar-appearance";
 
@@ -24,7 +23,8 @@ export function TripBar({ segment, status, metrics, selected }: TripBarProps) {
 	const { icon, color, frameStyle } = getBarAppearance(useColors(), status);
 	const { barHeight, barPadding, fontSize } = metrics;
 	const label = chooseBarLabel(segment.trip, computeBarFrame(segment, metrics).maxLabelLength);
-	const textProps = { variant: "tag", numberOfLines: 1, maxFontSizeMultiplier: MAX_GRID_FONT_SCALE } as const;
+	// A month has hundreds of labels, so they use the native Text, without the kit's wrapper components.
+	const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_GRID_FONT_SCALE };
 	const textStyle = [styles.label, { color, fontSize }];
 
 	return (
@@ -42,7 +42,7 @@ export function TripBar({ segment, status, metrics, selected }: TripBarProps) {
 				{label.code}
 			</Text>
 			{label.route !== null && (
-				<Text {...textProps} weight="semibold" style={[textStyle, styles.route]}>
+				<Text {...textProps} style={[textStyle, styles.route]}>
 					{label.route}
 				</Text>
 			)}
@@ -55,8 +55,8 @@ const useStyles = createThemedStyles((colors) => ({
 	bar: { flexDirection: "row", alignItems: "center", paddingRight: 1, borderRadius: RADIUS.tag },
 	openStart: { borderTopLeftRadius: 0, borderBottomLeftRadius: 0 },
 	openEnd: { borderTopRightRadius: 0, borderBottomRightRadius: 0 },
-	label: { flexShrink: 1 },
-	route: { flex: 1 },
+	label: { ...TYPOGRAPHY.tag, flexShrink: 1 },
+	route: { flex: 1, fontFamily: FONT_FAMILY.semibold },
 	cancelled: { textDecorationLine: "line-through" },
 	ring: {
 		position: "absolute",
