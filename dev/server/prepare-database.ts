@@ -22,7 +22,8 @@ export async function prepareDatabase(settings: Settings, { startEmpty }: { star
 			]);
 		} else {
 			console.log("Creating the sample firm…");
-			await seedSampleFirm(settings, new Date());
+			// A partly seeded database has users, so the next start would not complete it.
+			await runUninterrupted(() => seedSampleFirm(settings, new Date()));
 		}
 	});
 }
@@ -38,6 +39,19 @@ export function listTestLogins(settings: Settings) {
 		);
 		return rows;
 	});
+}
+
+/** Defers the exit that Ctrl-C causes until `runTask` has resolved. */
+async function runUninterrupted(runTask: () => Promise<void>): Promise<void> {
+	let interruptCount = 0;
+	function recordInterrupt(): void {
+		interruptCount++;
+		console.log("Stopping as soon as the sample firm is complete…");
+	}
+	process.on("SIGINT", recordInterrupt);
+	await runTask();
+	process.off("SIGINT", recordInterrupt);
+	if (interruptCount > 0) process.exit(0);
 }
 
 function createDatabaseIfMissing(databaseName: string): Promise<void> {
