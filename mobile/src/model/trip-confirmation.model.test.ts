@@ -2,6 +2,7 @@ import { expect, test } from "vitest";
 import {
 	describeCancellation,
 	describeCompletion,
+	describeIrreversibleEdit,
 	describeOfferConsequence,
 	describeWithdrawal,
 } from "./trip-confirmation.model";
@@ -14,6 +15,7 @@ const TRIP = {
 	status: "confirmed",
 	startAt: "2027-05-10T13:00:00Z",
 	endAt: "2027-05-12T13:00:00Z",
+	startDate: "2027-05-10",
 	endTz: "Europe/London",
 	requirements: [{ crewType: "pilot", count: 1, acceptedCount: 1 }],
 	assignments: [{ userName: "Leo Marsh", state: "declined" }, ACCEPTANCE],
@@ -41,4 +43,38 @@ test.each([
 ])("%i offers for %i open seats read %s", (offerCount, count, expected) => {
 	const trip = { ...TRIP, requirements: [{ crewType: "pilot", count, acceptedCount: 0 }] };
 	expect(describeOfferConsequence(trip, "pilot", offerCount)).toBe(expected);
+});
+
+function buildInput(date: string, pilotCount = 1) {
+	const airports = {
+		origin: "KTEB",
+		originTz: "America/New_York",
+		destination: "KPBI",
+		destinationTz: "America/New_York",
+	};
+	return {
+		legs: [{ ...airports, departLocal: `${date}T09:00`, arriveLocal: `${date}T12:00` }],
+		requirements: [{ crewType: "pilot", count: pilotCount }],
+	};
+}
+
+test.each([
+	["2027-05-06", /Thu 6 May.*marks it In progress/],
+	["2027-04-10", /Sat 10 Apr.*marks it Completed/],
+	["2026-05-10", /10 May 2026.*marks it Completed/],
+])("moving a confirmed trip to %s is irreversible", (date, expected) => {
+	expect(describeIrreversibleEdit(TRIP, buildInput(date), BEFORE_START)).toMatch(expected);
+});
+
+test("dropping the open seat of a departed trip is irreversible", () => {
+	const trip = { ...TRIP, status: "published", requirements: [{ crewType: "pilot", count: 2, acceptedCount: 1 }] };
+	expect(describeIrreversibleEdit(trip, buildInput("2027-05-11"), AFTER_START)).toMatch(/marks it In progress/);
+});
+
+test.each([
+	["moving a confirmed trip to a future date", buildInput("2027-05-07"), BEFORE_START],
+	["moving a trip with an open seat into the past", buildInput("2027-04-10", 2), BEFORE_START],
+	["editing a trip that stays in progress", buildInput("2027-05-11"), AFTER_START],
+])("%s is reversible", (_description, input, now) => {
+	expect(describeIrreversibleEdit(TRIP, input, now)).toBeNull();
 });

@@ -1,11 +1,14 @@
 import { isOpenAssignment } from "@crewlark/domain/assignments/assignment-state";
 import type { Assignment } from "@crewlark/domain/assignments/assignment.schema";
-import { formatDateTimeWithZone } from "@crewlark/domain/time/time-format";
+import { formatDateRange, formatDateTimeWithZone } from "@crewlark/domain/time/time-format";
 import { countOpenSeats, formatSeat } from "@crewlark/domain/trips/crew-fill";
+import { computeTripSpan, resolveLegs } from "@crewlark/domain/trips/resolve-legs";
 import { hasReached } from "@crewlark/domain/trips/trip-deadlines";
+import type { TripInput } from "@crewlark/domain/trips/trip-input.schema";
 import { deriveTripStatus } from "@crewlark/domain/trips/trip-status";
 import type { Trip } from "@crewlark/domain/trips/trip.schema";
 import type { CrewType } from "@crewlark/domain/users/user.schema";
+import { skipAirportLookup } from "./trip-input.model";
 
 export function describeCancellation(trip: Trip): string {
 	const names = trip.assignments.filter(isOpenAssignment).map(({ userName }) => userName);
@@ -18,6 +21,30 @@ export function describeCompletion(trip: Trip, now: Date): string {
 	const consequence = "A completed trip can’t be changed, and its crew are free for other trips.";
 	if (hasReached(trip.endAt, now)) return consequence;
 	return `Its last leg isn’t due to land until ${formatDateTimeWithZone(trip.endAt, trip.endTz)}. ${consequence}`;
+}
+
+/** The consequence of an `input` that would start or complete `trip` as soon as it is saved, or null. */
+export function describeIrreversibleEdit(trip: Trip, input: TripInput, now: Date): string | null {
+	const resolution = resolveLegs(input.legs, skipAirportLookup);
+	if (!resolution.success) return null;
+	const span = computeTripSpan(resolution.legs);
+	const requirements = input.requirements.map((requirement) => ({
+		...requirement,
+		acceptedCount: trip.requirements.find(({ crewType }) => crewType === requirement.crewType)?.acceptedCount ?? 0,
+	}));
+	const status = deriveTripStatus(trip, now);
+	const savedStatus = deriveTripStatus({ ...span, status, requirements }, now);
+	if (savedStatus === status) return null;
+
+	const dates = formatDateRange(span.startDate, span.endDate, { currentDate: trip.startDate });
+	switch (savedStatus) {
+		case "in_progress":
+			return `${trip.code} (${dates}) would already have left, so saving marks it In progress. It then takes no new offers and can’t go back.`;
+		case "completed":
+			return `${trip.code} (${dates}) would already be over, so saving marks it Completed. A completed trip can’t be changed.`;
+		default:
+			return null;
+	}
 }
 
 export function describeWithdrawal(trip: Trip, assignment: Assignment, now: Date): string {

@@ -117,6 +117,15 @@ defineScreen("trip-editor-time-zone", async (fixtures) => {
 	return page;
 });
 
+defineScreen("trip-editor-past-times", async ({ server, openApp }) => {
+	const { page } = await openTripAction(openApp, await server.createUser("admin"), "CL-1025", "Edit trip");
+	await chooseTime(page, 1, "Departs", "2027-04-13T09:00");
+	await chooseTime(page, 1, "Arrives", "2027-04-14T02:45");
+	await pressButton(page, "Save changes");
+	await getButton(page, "Save anyway").waitFor();
+	return page;
+});
+
 defineScreen("trip-delay", async (fixtures) => {
 	const { page } = await openSampleTripAction(fixtures, "Delay");
 	await page.getByRole("radio", { name: "+2 h" }).click();

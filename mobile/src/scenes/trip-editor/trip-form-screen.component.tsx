@@ -6,6 +6,7 @@ import { Keyboard } from "react-native";
 import { Banner } from "../../components/banner.component";
 import { useWindowLayout } from "../../components/theme.hooks";
 import { OverlapWarning } from "../../layouts/trip-editor/overlap-warning.component";
+import { useSaveConfirmation } from "../../layouts/trip-editor/save-confirmation.hooks";
 import { SaveStatus } from "../../layouts/trip-editor/save-status.component";
 import { TripEditorLayout } from "../../layouts/trip-editor/trip-editor";
 import { ReloadPrompt } from "../../layouts/trip-editor/trip-editor/extra/reload-prompt.component";
@@ -41,6 +42,7 @@ export function TripFormScreen({ title, initialValues, trip, coveredTripId }: Tr
 	const [rejectionCount, setRejectionCount] = useState(0);
 	const form = useTripForm(tripId, initialValues);
 	const saveCommand = useSaveTrip(tripId, baseTrip?.version);
+	const { requestSave, confirmationSheet } = useSaveConfirmation(trip, saveTrip);
 	useLeaveAfterSave(saveCommand.isSuccess, trip ? null : tripId);
 
 	const closedMessage = trip && !saveCommand.isSuccess ? checkEdit(trip, now)?.message : undefined;
@@ -63,7 +65,7 @@ export function TripFormScreen({ title, initialValues, trip, coveredTripId }: Tr
 
 	function submitForm({ publish }: { publish: boolean }) {
 		Keyboard.dismiss();
-		void form.handleSubmit((input) => saveTrip({ ...input, publish }), countRejection)();
+		void form.handleSubmit((input) => requestSave({ ...input, publish }), countRejection)();
 	}
 
 	function reloadTrip(latestTrip: Trip, values: TripFormValues) {
@@ -103,6 +105,7 @@ export function TripFormScreen({ title, initialValues, trip, coveredTripId }: Tr
 				status={<SaveStatus error={isErrorOnFields || closedMessage ? null : saveCommand.error} isStale={isStale} />}
 				buttons={!isShort && saveButtons}
 			/>
+			{confirmationSheet}
 			<OverlapWarning command={saveCommand} onOverride={saveTrip} />
 			<UnsavedChangesGuard
 				hasUnsavedChanges={form.formState.isDirty && !saveCommand.isSuccess}

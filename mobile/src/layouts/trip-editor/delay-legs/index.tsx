@@ -15,6 +15,7 @@ import { useClock } from "../../../store/clock.hooks";
 import { useIsOffline } from "../../../store/session/session.hooks";
 import { hasConcurrentEdit, useSaveTrip } from "../../../store/trip-editor/save-trip.hooks";
 import { OverlapWarning } from "../overlap-warning.component";
+import { useSaveConfirmation } from "../save-confirmation.hooks";
 import { SaveStatus } from "../save-status.component";
 import { StaleTripNotice } from "../stale-trip-notice.component";
 import { DelayFields } from "./extra/delay-fields.component";
@@ -38,6 +39,7 @@ export const DelayLegsSheet = createSheet(function DelayLegsSheet({
 	};
 	const [delay, setDelay] = useState(initialDelay);
 	const saveCommand = useSaveTrip(trip.id, baseTrip.version);
+	const { requestSave, confirmationSheet } = useSaveConfirmation(trip, saveTrip);
 
 	const delayedLegs = shiftLegs(baseTrip.legs, delay);
 	const closedMessage = checkEdit(trip, now)?.message;
@@ -70,12 +72,13 @@ export const DelayLegsSheet = createSheet(function DelayLegsSheet({
 						label="Save new times"
 						loading={saveCommand.isPending}
 						disabled={isOffline || delay.delayMs === 0 || refusalMessage !== null}
-						onPress={() => saveTrip({ ...toTripInput(baseTrip), legs: delayedLegs.map(toLegInput) })}
+						onPress={() => requestSave({ ...toTripInput(baseTrip), legs: delayedLegs.map(toLegInput) })}
 					/>
 				</>
 			}
 		>
 			<DelayFields key={baseTrip.version} legs={baseTrip.legs} delay={delay} onChange={setDelay} />
+			{confirmationSheet}
 			<OverlapWarning command={saveCommand} onOverride={saveTrip} />
 		</Sheet>
 	);
