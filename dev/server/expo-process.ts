@@ -3,7 +3,7 @@ import { once } from "node:events";
 import { createRequire } from "node:module";
 import { fileURLToPath } from "node:url";
 
-/** Runs the Expo CLI in the dev/ or mobile/ project, without network access or telemetry. */
+/** Runs the Expo CLI in the dev/ or mobile/ project, in offline mode and without telemetry. */
 export function spawnExpo(
 	project: "dev" | "mobile",
 	args: string[],

@@ -1,8 +1,6 @@
 import { once } from "node:events";
 import net from "node:net";
 
-export type TcpProxy = Awaited<ReturnType<typeof startTcpProxy>>;
-
 /** Forwards a free loopback port to the loopback server at `targetUrl`, and simulates network faults. */
 export async function startTcpProxy(targetUrl: string) {
 	const sockets = new Set<net.Socket>();
