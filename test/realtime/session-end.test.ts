@@ -1,4 +1,3 @@
-import { DAY_MS } from "@crewlark/domain/time/duration";
 import { Messaging } from "@crewlark/mobile/src/store/messages/messaging";
 import { expect, onTestFinished, test, vi } from "vitest";
 import { launchHeadlessApp } from "../support/headless-app";
@@ -17,9 +16,11 @@ async function launchPilotApp() {
 	return { pilot, app };
 }
 
+/** Ends the session on the server only, which the app cannot tell from an expiry. */
 async function expireSession(app) {
 	app.network.setMode("refuse");
-	server.clock.advance(31 * DAY_MS);
+	const { refreshToken } = JSON.parse(app.device.keychain.value).session.tokens;
+	await server.publicApi.signOut({ body: { refreshToken } });
 	app.network.setMode("forward");
 	await expect.poll(() => app.manager.store.getState().sessionEnd).toHaveProperty("unsentMessageCount");
 }
