@@ -3,9 +3,12 @@ import { once } from "node:events";
 import { createInterface } from "node:readline";
 import { fileURLToPath } from "node:url";
 import type { Limits } from "@crewlark/server/core/limits";
+import rootPackage from "../../package.json" with { type: "json" };
 import { waitUntil } from "./wait-until";
 
 const SOURCE_ENTRY_PATH = fileURLToPath(new URL("server-process-entry.ts", import.meta.url));
+/** A release runs with the Node options of `npm start`, so that it is tested and measured as it is deployed. */
+const RELEASE_ARGUMENTS = rootPackage.scripts.start.replace("exec node ", "").split(" ");
 const START_TIMEOUT_MS = 60_000;
 
 export interface ServerProcessOptions {
@@ -24,7 +27,7 @@ export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
 /** Starts the server in its own process on loopback, and resolves when it is listening. */
 export async function startServerProcess({ environment, limits = {}, releaseDirectory, useNpm }: ServerProcessOptions) {
 	const nodeArguments = releaseDirectory
-		? ["server/dist/main.js"]
+		? RELEASE_ARGUMENTS
 		: ["--import", "tsx", SOURCE_ENTRY_PATH, JSON.stringify(limits)];
 	const child = spawn(useNpm ? "npm" : process.execPath, useNpm ? ["start"] : nodeArguments, {
 		cwd: releaseDirectory,
