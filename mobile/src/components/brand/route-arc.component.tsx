@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
 import { SPACING } from "../../model/metrics.model";
@@ -8,7 +9,7 @@ const ICON_SIZE = 22;
 const ENDPOINT_RADIUS = 4;
 
 /** A dotted flight path with an aircraft at its apex, for a `brandPanel` background. */
-export function RouteArc({ width, height }: { width: number; height: number }) {
+export const RouteArc = memo(function RouteArc({ width, height }: { width: number; height: number }) {
 	const colors = useColors();
 	const endpointY = height - ENDPOINT_RADIUS;
 	// A quadratic curve's apex is midway between its endpoints and its control point.
@@ -35,7 +36,7 @@ export function RouteArc({ width, height }: { width: number; height: number }) {
 			/>
 		</View>
 	);
-}
+});
 
 const styles = StyleSheet.create({
 	container: { alignItems: "center" },

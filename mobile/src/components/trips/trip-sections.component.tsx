@@ -1,5 +1,5 @@
 import type { Leg, TripSnapshot } from "@crewlark/domain/trips/trip.schema";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../model/metrics.model";
 import { Card } from "../card.component";
@@ -22,7 +22,8 @@ export function DetailSection({ title, trailing, children }: DetailSectionProps)
 	);
 }
 
-export function LegsSection({ legs, before }: { legs: Leg[]; before?: TripSnapshot }) {
+/** Memoised, so that a change to the crew does not render the itinerary. */
+export const LegsSection = memo(function LegsSection({ legs, before }: { legs: Leg[]; before?: TripSnapshot }) {
 	return (
 		<DetailSection
 			title="Legs"
@@ -35,7 +36,7 @@ export function LegsSection({ legs, before }: { legs: Leg[]; before?: TripSnapsh
 			<LegRail legs={legs} before={before} />
 		</DetailSection>
 	);
-}
+});
 
 export function NotesSection({ notes }: { notes: string | null }) {
 	if (!notes) return null;

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { SearchField } from "../../components/fields/search-field.component";
 import { ScreenHeader } from "../../components/screen/screen-header.component";
 import { Screen } from "../../components/screen/screen.component";
@@ -16,9 +16,8 @@ export function ThreadsScene() {
 	const [searchText, setSearchText] = useState("");
 	const debouncedSearchText = useDebouncedValue(searchText.trim());
 	const query = useThreadList(debouncedSearchText);
-	const { selection, openDetail, closeDetail } = useDetailSelection((threadId: string) =>
-		navigation.navigate("Thread", { threadId }),
-	);
+	const pushDetailScreen = useCallback((threadId: string) => navigation.navigate("Thread", { threadId }), [navigation]);
+	const { selection, openDetail, closeDetail } = useDetailSelection(pushDetailScreen);
 
 	return (
 		<SplitView

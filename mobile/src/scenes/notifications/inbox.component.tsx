@@ -1,5 +1,6 @@
 import { getNoticeTarget, type NoticeTarget, toNoticeReference } from "@crewlark/domain/notifications/notice-target";
 import type { Notice } from "@crewlark/domain/notifications/notice.schema";
+import { useCallback } from "react";
 import { Button } from "../../components/button.component";
 import { ScreenHeader } from "../../components/screen/screen-header.component";
 import { Screen } from "../../components/screen/screen.component";
@@ -27,17 +28,21 @@ export function InboxScene({ navigation }: StackSceneProps<"Inbox">) {
 	const { role } = useSession().user;
 	const query = useInbox();
 	useDropLaterPagesOnUnmount(INBOX_KEY);
-	const openNotice = useOpenNotice();
+	const { mutate: openNotice } = useOpenNotice();
 	const navigateToTarget = useNavigateToTarget();
-	const getTarget = (notice: Notice) => getNoticeTarget(toNoticeReference(notice), role);
-	const { selection, openDetail, closeDetail } = useDetailSelection<Notice>((notice) =>
-		navigateToTarget(getTarget(notice)),
+	const getTarget = useCallback((notice: Notice) => getNoticeTarget(toNoticeReference(notice), role), [role]);
+	const pushDetailScreen = useCallback(
+		(notice: Notice) => navigateToTarget(getTarget(notice)),
+		[getTarget, navigateToTarget],
 	);
-
-	function selectNotice(notice: Notice): void {
-		openDetail(notice);
-		if (notice.openedAt === null) openNotice.mutate(notice.id);
-	}
+	const { selection, openDetail, closeDetail } = useDetailSelection(pushDetailScreen);
+	const selectNotice = useCallback(
+		(notice: Notice) => {
+			openDetail(notice);
+			if (notice.openedAt === null) openNotice(notice.id);
+		},
+		[openDetail, openNotice],
+	);
 
 	const header = (
 		<ScreenHeader title="Inbox" onBack={() => navigation.goBack()} actions={query.data && <MarkAllReadButton />} />

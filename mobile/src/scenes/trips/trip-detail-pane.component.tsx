@@ -6,7 +6,20 @@ import { AdminTripPane, type AdminTripPaneProps } from "./admin-trip-pane.compon
 /** A trip's detail for the signed-in role, as a pushed screen or as a side pane. */
 export function TripDetailPane({ tripId, initialSheet, onClose }: AdminTripPaneProps) {
 	const { role } = useSession().user;
+	return (
+		<>
+			{role === "contractor" ? (
+				<ContractorTripPane key={tripId} tripId={tripId} onClose={onClose} />
+			) : (
+				<AdminTripPane key={tripId} tripId={tripId} initialSheet={initialSheet} onClose={onClose} />
+			)}
+			<TripNoticeOpener tripId={tripId} />
+		</>
+	);
+}
+
+/** A sibling of the pane, because its hook renders whenever the trip or the unread count is refetched. */
+function TripNoticeOpener({ tripId }: { tripId: string }) {
 	useOpenTripNotices(tripId);
-	if (role === "contractor") return <ContractorTripPane key={tripId} tripId={tripId} onClose={onClose} />;
-	return <AdminTripPane key={tripId} tripId={tripId} initialSheet={initialSheet} onClose={onClose} />;
+	return null;
 }

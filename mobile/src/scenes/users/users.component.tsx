@@ -1,5 +1,6 @@
+import type { User } from "@crewlark/domain/users/user.schema";
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { Banner } from "../../components/banner.component";
 import { HeaderAddButton, ScreenHeader } from "../../components/screen/screen-header.component";
 import { Screen } from "../../components/screen/screen.component";
@@ -16,9 +17,8 @@ import { UserDetailPane } from "./user-detail-pane.component";
 
 export function UsersScene() {
 	const navigation = useNavigation();
-	const { selection, openDetail, closeDetail } = useDetailSelection((userId: string) =>
-		navigation.navigate("UserDetail", { userId }),
-	);
+	const pushDetailScreen = useCallback((userId: string) => navigation.navigate("UserDetail", { userId }), [navigation]);
+	const { selection, openDetail, closeDetail } = useDetailSelection(pushDetailScreen);
 	return (
 		<SplitView
 			main={<UserListPane selectedUserId={selection} onOpenUser={openDetail} />}
@@ -43,6 +43,7 @@ function UserListPane({
 	const [isInviting, setIsInviting] = useState(false);
 	const query = useUserList(searchText, filters);
 	const deletionRequestCount = useDeletionRequestCount();
+	const selectUser = useCallback(({ id }: User) => onOpenUser(id), [onOpenUser]);
 
 	function replaceCriteria(nextFilters: UserFilters): void {
 		setSearchText("");
@@ -77,7 +78,7 @@ function UserListPane({
 				query={query}
 				selectedUserId={selectedUserId}
 				emptyTitle={filters.deletionRequested && deletionRequestCount === 0 ? "No deletion requests" : undefined}
-				onSelect={({ id }) => onOpenUser(id)}
+				onSelect={selectUser}
 				onClearFilters={() => replaceCriteria({})}
 			/>
 			{isInviting && <InviteUserSheet onClose={() => setIsInviting(false)} />}

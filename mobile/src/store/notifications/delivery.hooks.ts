@@ -13,8 +13,9 @@ export function useAssignmentDelivery({ id, tripId }: AssignmentReference): Assi
 	const { data } = useQuery({
 		queryKey: queryKeys.deliveries(tripId),
 		queryFn: () => api.listTripDeliveries({ params: { id: tripId } }),
+		select: ({ items }) => items.find(({ assignmentId }) => assignmentId === id),
 	});
-	return data?.items.find(({ assignmentId }) => assignmentId === id);
+	return data;
 }
 
 /** The command's input is the assignment's `nextReminderAt` before the reminder. */

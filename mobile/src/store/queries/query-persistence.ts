@@ -10,7 +10,7 @@ import debounce from "lodash.debounce";
 import type { StoreApi } from "zustand/vanilla";
 import type { Connectivity } from "../session/connectivity";
 import type { UserStorage } from "../session/user-storage";
-import { selectSavedQueries } from "./saved-queries";
+import { affectsSavedQueries, selectSavedQueries } from "./saved-queries";
 
 /** Increment when a cached response changes shape incompatibly. */
 const CACHE_FORMAT_VERSION = 1;
@@ -67,8 +67,8 @@ export async function persistQueries({
 		SAVE_DELAY_MS,
 		{ maxWait: 4 * SAVE_DELAY_MS },
 	);
-	const unsubscribe = queryClient.getQueryCache().subscribe(({ type }) => {
-		if (type === "updated" || type === "removed") scheduleSave();
+	const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
+		if (affectsSavedQueries(event)) scheduleSave();
 	});
 	signal.addEventListener("abort", () => {
 		unsubscribe();

@@ -8,6 +8,7 @@ const FETCH_DURATION_MS = 100;
 
 let serverValue;
 let queryFn;
+let queryClient;
 let observer;
 let unmountQuery;
 let refreshQueries;
@@ -16,7 +17,7 @@ beforeEach(() => {
 	vi.useFakeTimers();
 	serverValue = 0;
 	queryFn = vi.fn(() => new Promise((resolve) => setTimeout(resolve, FETCH_DURATION_MS, serverValue)));
-	const queryClient = createQueryClient(() => true);
+	queryClient = createQueryClient(() => true);
 	refreshQueries = createQueryRefresher(queryClient);
 	observer = new QueryObserver(queryClient, { queryKey: QUERY_KEY, queryFn });
 	unmountQuery = observer.subscribe(() => undefined);
@@ -60,4 +61,17 @@ test("an unmounted query is refetched only when it is mounted again", async () =
 	observer.subscribe(() => undefined);
 	await vi.runAllTimersAsync();
 	expect(observer.getCurrentResult().data).toBe(1);
+});
+
+test("an open trip is refetched before a list that was loaded earlier", async () => {
+	const fetchedKeys = [];
+	const listKey = ["tripLists"];
+	const tripKey = ["trip", "2"];
+	for (const queryKey of [listKey, tripKey]) {
+		const options = { queryKey, initialData: 0, queryFn: () => fetchedKeys.push(queryKey) };
+		new QueryObserver(queryClient, options).subscribe(() => undefined);
+	}
+	refreshQueries([listKey, tripKey]);
+	await vi.runAllTimersAsync();
+	expect(fetchedKeys).toEqual([tripKey, listKey]);
 });

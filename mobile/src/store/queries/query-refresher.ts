@@ -1,4 +1,5 @@
 import type { Query, QueryClient, QueryKey } from "@tanstack/react-query";
+import { isTripDetailKey } from "./query-keys";
 
 /** The events of one transaction arrive within this window and cause one refetch. */
 export const COALESCE_WINDOW_MS = 8;
@@ -15,11 +16,18 @@ export function createQueryRefresher(queryClient: QueryClient): QueryRefresher {
 	const dirtyQueries = new Set<Query>();
 	let flushTimer: ReturnType<typeof setTimeout> | undefined;
 
+	function invalidateQueries(queries: Query[]): void {
+		const querySet = new Set(queries);
+		void queryClient.invalidateQueries({ predicate: (query) => querySet.has(query) });
+	}
+
 	function flushIdleQueries(): void {
 		flushTimer = undefined;
-		const idleQueries = new Set([...dirtyQueries].filter((query) => query.state.fetchStatus === "idle"));
+		const idleQueries = [...dirtyQueries].filter((query) => query.state.fetchStatus === "idle");
 		idleQueries.forEach((query) => dirtyQueries.delete(query));
-		void queryClient.invalidateQueries({ predicate: (query) => idleQueries.has(query) });
+		// The cache refetches its oldest queries first, which would put an open trip behind the lists that it covers.
+		invalidateQueries(idleQueries.filter(({ queryKey }) => isTripDetailKey(queryKey)));
+		invalidateQueries(idleQueries.filter(({ queryKey }) => !isTripDetailKey(queryKey)));
 	}
 
 	function scheduleFlush(): void {

@@ -1,7 +1,8 @@
-import { dehydrate, QueryClient } from "@tanstack/react-query";
+import { dehydrate, InfiniteQueryObserver, QueryClient } from "@tanstack/react-query";
 import { expect, test } from "vitest";
+import { TRANSIENT_QUERY_OPTIONS } from "./query-client";
 import { queryKeys } from "./query-keys";
-import { MAX_OTHER_QUERY_BYTES, MAX_TRIP_DETAIL_BYTES, selectSavedQueries } from "./saved-queries";
+import { affectsSavedQueries, MAX_OTHER_QUERY_BYTES, MAX_TRIP_DETAIL_BYTES, selectSavedQueries } from "./saved-queries";
 
 function selectFromEntries(entries) {
 	const queryClient = new QueryClient();
@@ -29,4 +30,58 @@ test("a paged list keeps its first three pages", () => {
 		[queryKeys.users, { pages: [1, 2, 3, 4], pageParams: [null, "a", "b", "c"] }],
 	]);
 	expect(state.data).toEqual({ pages: [1, 2, 3], pageParams: [null, "a", "b"] });
+});
+
+/** Loads `pageCount` pages of a list, then records the events that affect the saved queries. */
+async function loadList(pageCount: number, options = {}) {
+	const queryClient = new QueryClient();
+	const list = new InfiniteQueryObserver(queryClient, {
+		queryKey: queryKeys.users,
+		queryFn: ({ pageParam }) => pageParam,
+		initialPageParam: 1,
+		getNextPageParam: (page) => page + 1,
+		...options,
+	});
+	for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) await list.fetchNextPage();
+	const events = [];
+	queryClient.getQueryCache().subscribe((event) => {
+		if (affectsSavedQueries(event)) events.push(event);
+	});
+	return { queryClient, list, events };
+}
+
+test.each([
+	{ loadedPageCount: 2, expectedSaveCount: 1 },
+	{ loadedPageCount: 3, expectedSaveCount: 0 },
+])(
+	"the page after $loadedPageCount pages requests $expectedSaveCount saves",
+	async ({ loadedPageCount, expectedSaveCount }) => {
+		const { list, events } = await loadList(loadedPageCount);
+		await list.fetchNextPage();
+		expect(events).toHaveLength(expectedSaveCount);
+	},
+);
+
+test("refetching a long list requests a save", async () => {
+	const { list, events } = await loadList(5);
+	await list.refetch();
+	expect(events).toHaveLength(1);
+});
+
+test("editing a long list in the cache requests a save", async () => {
+	const { queryClient, events } = await loadList(5);
+	queryClient.setQueryData(queryKeys.users, (data) => ({ ...data, pages: [0, 2, 3, 4, 5] }));
+	expect(events).toHaveLength(1);
+});
+
+test("removing a list requests a save", async () => {
+	const { queryClient, events } = await loadList(1);
+	queryClient.removeQueries({ queryKey: queryKeys.users });
+	expect(events).toHaveLength(1);
+});
+
+test("refetching a transient list requests no save", async () => {
+	const { list, events } = await loadList(1, TRANSIENT_QUERY_OPTIONS);
+	await list.refetch();
+	expect(events).toEqual([]);
 });

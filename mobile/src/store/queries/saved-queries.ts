@@ -1,6 +1,6 @@
 import { isClosedStatus } from "@crewlark/domain/trips/trip-status";
 import type { Trip } from "@crewlark/domain/trips/trip.schema";
-import type { DehydratedState, InfiniteData } from "@tanstack/react-query";
+import type { DehydratedState, InfiniteData, QueryCacheNotifyEvent } from "@tanstack/react-query";
 import { isTripDetailKey } from "./query-keys";
 
 /** Together these stay below the 2 MB that Android can read from one AsyncStorage entry. */
@@ -24,6 +24,16 @@ export function selectSavedQueries(queries: SavedQuery[]): SavedQuery[] {
 		...takeWithinLimit(openTrips, MAX_TRIP_DETAIL_BYTES),
 		...takeWithinLimit(otherQueries, MAX_OTHER_QUERY_BYTES),
 	];
+}
+
+/** False for the start of a fetch, for a transient query, and for a next page beyond `MAX_SAVED_PAGE_COUNT`. */
+export function affectsSavedQueries(event: QueryCacheNotifyEvent): boolean {
+	if (event.query.meta?.isTransient) return false;
+	if (event.type !== "updated") return event.type === "removed";
+	const { action, query } = event;
+	const isNextPage = action.type === "success" && !action.manual && query.state.fetchMeta?.fetchMore !== undefined;
+	if (isNextPage) return (query.state.data as InfiniteData<unknown>).pages.length <= MAX_SAVED_PAGE_COUNT;
+	return action.type !== "fetch";
 }
 
 function isOpenTripQuery({ queryKey, state }: SavedQuery): boolean {

@@ -24,7 +24,7 @@ export function ThreadListLayout({
 			query={query}
 			appearance="rows"
 			renderItem={(thread) => (
-				<ThreadRow thread={thread} isSelected={thread.id === selectedThreadId} onPress={() => onSelect(thread.id)} />
+				<ThreadRow thread={thread} isSelected={thread.id === selectedThreadId} onSelect={onSelect} />
 			)}
 			emptyState={
 				<EmptyState

@@ -1,5 +1,6 @@
 import type { Assignment } from "@crewlark/domain/assignments/assignment.schema";
 import type { Trip } from "@crewlark/domain/trips/trip.schema";
+import { memo } from "react";
 import { Button } from "../../../components/button.component";
 import { type AssignmentReference, useAssignmentDelivery } from "../../../store/notifications/delivery.hooks";
 import { useIsOffline } from "../../../store/session/session.hooks";
@@ -7,11 +8,15 @@ import { DeliveryText } from "./extra/delivery-text.component";
 import { useReminder } from "./extra/reminder.hooks";
 
 /** What became of the assignee's latest notice. For admins and developers. */
-export function DeliveryStatusLine({ assignment }: { assignment: AssignmentReference }) {
+export const DeliveryStatusLine = memo(function DeliveryStatusLine({
+	assignment,
+}: {
+	assignment: AssignmentReference;
+}) {
 	const latest = useAssignmentDelivery(assignment);
 	if (!latest) return null;
 	return <DeliveryText delivery={latest.delivery} prefix={latest.isReminder ? "Reminder · " : ""} />;
-}
+});
 
 interface RemindButtonProps {
 	trip: Pick<Trip, "status" | "endAt">;

@@ -28,7 +28,7 @@ export function InboxLayout({ query, selectedNoticeId, onSelect, onOpenSettings 
 						{dayHeading}
 					</Text>
 				)}
-				<NoticeRow notice={notice} selected={notice.id === selectedNoticeId} onPress={() => onSelect(notice)} />
+				<NoticeRow notice={notice} selected={notice.id === selectedNoticeId} onSelect={onSelect} />
 			</>
 		);
 	}

@@ -24,9 +24,7 @@ export function UserListLayout({
 		<PagedList
 			query={query}
 			appearance="rows"
-			renderItem={(user) => (
-				<UserRow user={user} selected={user.id === selectedUserId} onPress={() => onSelect(user)} />
-			)}
+			renderItem={(user) => <UserRow user={user} selected={user.id === selectedUserId} onSelect={onSelect} />}
 			emptyState={
 				<EmptyState
 					icon="people-outline"

@@ -1,5 +1,6 @@
 import type { Thread } from "@crewlark/domain/messages/thread.schema";
 import { CREW_TYPE_LABELS } from "@crewlark/domain/users/user.schema";
+import { memo } from "react";
 import { View } from "react-native";
 import { Avatar } from "../../../../components/avatar.component";
 import { CountBadge } from "../../../../components/count-badge.component";
@@ -20,10 +21,11 @@ const LABEL_COLORS = { refused: "danger", pending: "warning", draft: "primary", 
 interface ThreadRowProps {
 	thread: Thread;
 	isSelected: boolean;
-	onPress: () => void;
+	onSelect: (threadId: string) => void;
 }
 
-export function ThreadRow({ thread, isSelected, onPress }: ThreadRowProps) {
+/** Memoised, so that a new page does not render every mounted row. */
+export const ThreadRow = memo(function ThreadRow({ thread, isSelected, onSelect }: ThreadRowProps) {
 	const styles = useStyles();
 	const { timeZone, today } = useClock();
 	const { contractorId, contractorName, crewType, canSend, lastMessageAt, unreadCount } = thread;
@@ -48,7 +50,7 @@ export function ThreadRow({ thread, isSelected, onPress }: ThreadRowProps) {
 	return (
 		<Touchable
 			aria-label={labelParts.filter(Boolean).join(", ")}
-			onPress={onPress}
+			onPress={() => onSelect(thread.id)}
 			style={[styles.row, isSelected && styles.selected]}
 		>
 			<Avatar name={contractorName} size={48} />
@@ -88,7 +90,7 @@ export function ThreadRow({ thread, isSelected, onPress }: ThreadRowProps) {
 			</View>
 		</Touchable>
 	);
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
 	row: {

@@ -1,5 +1,6 @@
 import type { Notice } from "@crewlark/domain/notifications/notice.schema";
 import { formatTime } from "@crewlark/domain/time/time-format";
+import { memo } from "react";
 import { View } from "react-native";
 import { useFontScale } from "../../../../components/font-scale.hooks";
 import { Text } from "../../../../components/text.component";
@@ -14,13 +15,20 @@ import { NoticeKindIcon } from "../../notice-kind";
 
 const MAX_LINE_COUNT = 4;
 
-export function NoticeRow({ notice, selected, onPress }: { notice: Notice; selected: boolean; onPress: () => void }) {
+interface NoticeRowProps {
+	notice: Notice;
+	selected: boolean;
+	onSelect: (notice: Notice) => void;
+}
+
+/** Memoised, so that a new page does not render every mounted row. */
+export const NoticeRow = memo(function NoticeRow({ notice, selected, onSelect }: NoticeRowProps) {
 	const styles = useStyles();
 	const { timeZone } = useClock();
 	const maxLineCount = Math.ceil(MAX_LINE_COUNT * useFontScale());
 	const isUnread = notice.openedAt === null;
 	return (
-		<Touchable onPress={() => onPress()} style={[styles.row, selected && styles.selected]}>
+		<Touchable onPress={() => onSelect(notice)} style={[styles.row, selected && styles.selected]}>
 			<View>
 				<NoticeKindIcon kind={notice.kind} />
 				{isUnread && <View role="img" aria-label="Unread" style={styles.unreadDot} />}
@@ -45,7 +53,7 @@ export function NoticeRow({ notice, selected, onPress }: { notice: Notice; selec
 			</View>
 		</Touchable>
 	);
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
 	row: {

@@ -2,6 +2,7 @@ import { getAssignmentActions } from "@crewlark/domain/assignments/assignment-ac
 import type { Assignment } from "@crewlark/domain/assignments/assignment.schema";
 import { getReminderKind } from "@crewlark/domain/notifications/reminder-rules";
 import { CREW_TYPE_LABELS } from "@crewlark/domain/users/user.schema";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Avatar } from "../../../../components/avatar.component";
 import { Button } from "../../../../components/button.component";
@@ -16,7 +17,7 @@ import { SPACING } from "../../../../model/metrics.model";
 import { useClock } from "../../../../store/clock.hooks";
 import { useIsOffline } from "../../../../store/session/session.hooks";
 import { DeliveryStatusLine, RemindButton } from "../../../notifications/delivery-status";
-import type { TripDetailProps } from "./trip-detail-handlers";
+import type { TripDetailHandlers, TripDetailProps } from "./trip-detail-handlers";
 
 const AVATAR_SIZE = 40;
 
@@ -46,16 +47,7 @@ export function AssignmentRow({ trip, assignment, isReadOnly, handlers }: Assign
 
 	return (
 		<View role="group" aria-label={userName} style={styles.row}>
-			{isReadOnly ? (
-				<View style={styles.summary}>
-					<PersonSummary assignment={assignment} />
-				</View>
-			) : (
-				<Touchable onPress={() => handlers.openSheet({ kind: "assignment", assignmentId })} style={styles.summary}>
-					<PersonSummary assignment={assignment} />
-					<Icon name="chevron-forward" size={16} color="textMuted" />
-				</Touchable>
-			)}
+			<AssignmentHeader assignment={assignment} isReadOnly={isReadOnly} onOpenSheet={handlers.openSheet} />
 			<View style={styles.details}>
 				{flags.map((flag) => (
 					<FlagLine key={flag.kind} flag={flag} />
@@ -92,6 +84,30 @@ export function AssignmentRow({ trip, assignment, isReadOnly, handlers }: Assign
 		</View>
 	);
 }
+
+interface AssignmentHeaderProps {
+	assignment: Assignment;
+	isReadOnly: boolean;
+	onOpenSheet: TripDetailHandlers["openSheet"];
+}
+
+/** Memoised, so that one person's reply does not render every other person. */
+const AssignmentHeader = memo(function AssignmentHeader({
+	assignment,
+	isReadOnly,
+	onOpenSheet,
+}: AssignmentHeaderProps) {
+	return isReadOnly ? (
+		<View style={styles.summary}>
+			<PersonSummary assignment={assignment} />
+		</View>
+	) : (
+		<Touchable onPress={() => onOpenSheet({ kind: "assignment", assignmentId: assignment.id })} style={styles.summary}>
+			<PersonSummary assignment={assignment} />
+			<Icon name="chevron-forward" size={16} color="textMuted" />
+		</Touchable>
+	);
+});
 
 function PersonSummary({ assignment }: { assignment: Assignment }) {
 	return (

@@ -1,5 +1,5 @@
 import { formatDateRange } from "@crewlark/domain/time/time-format";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { Chip, ChipBar } from "../../../../components/chip.component";
 import { IconButton } from "../../../../components/icon-button.component";
 import { FilterBar } from "../../../../components/screen/filter-bar.component";
@@ -13,7 +13,8 @@ interface TripFilterBarProps {
 	onChange: (filters: TripFilters) => void;
 }
 
-export function TripFilterBar({ filters, attentionCount, onChange }: TripFilterBarProps) {
+/** Memoised, because its scene renders on every page and on every change to a listed trip. */
+export const TripFilterBar = memo(function TripFilterBar({ filters, attentionCount, onChange }: TripFilterBarProps) {
 	const { today } = useClock();
 	const [isDateSheetOpen, setIsDateSheetOpen] = useState(false);
 	const { dateRange } = filters;
@@ -74,4 +75,4 @@ export function TripFilterBar({ filters, attentionCount, onChange }: TripFilterB
 			)}
 		</FilterBar>
 	);
-}
+});

@@ -1,4 +1,5 @@
 import { CREW_TYPE_LABELS, CREW_TYPES, ROLE_LABELS, ROLES } from "@crewlark/domain/users/user.schema";
+import { memo } from "react";
 import { Chip, ChipBar } from "../../../../components/chip.component";
 import { FilterChip } from "../../../../components/filter-chip.component";
 import { FilterBar } from "../../../../components/screen/filter-bar.component";
@@ -18,7 +19,13 @@ interface UserFilterBarProps {
 	onFiltersChange: (filters: UserFilters) => void;
 }
 
-export function UserFilterBar({ searchText, filters, onSearchTextChange, onFiltersChange }: UserFilterBarProps) {
+/** Memoised, because its scene renders on every page. */
+export const UserFilterBar = memo(function UserFilterBar({
+	searchText,
+	filters,
+	onSearchTextChange,
+	onFiltersChange,
+}: UserFilterBarProps) {
 	return (
 		<FilterBar search={{ label: "Search name, e-mail or phone", value: searchText, onChangeText: onSearchTextChange }}>
 			<ChipBar>
@@ -55,4 +62,4 @@ export function UserFilterBar({ searchText, filters, onSearchTextChange, onFilte
 			</ChipBar>
 		</FilterBar>
 	);
-}
+});
