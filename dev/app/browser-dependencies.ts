@@ -12,6 +12,7 @@ import { browserSecureStorage, browserStorage } from "./browser-storage";
 export function createBrowserDependencies(serverUrl: string): AppDependencies {
 	// Hides inactive tabs, as on a phone. It is off by default in a browser.
 	enableScreens();
+	preventSheetContainerScrolling();
 	registerFontScaleListener();
 	return {
 		services: {
@@ -25,4 +26,11 @@ export function createBrowserDependencies(serverUrl: string): AppDependencies {
 		},
 		platformComponents: { DateTimePicker: BrowserDateTimePicker, SheetTextInput: TextInput },
 	};
+}
+
+/** Unlike a phone, a browser scrolls an `overflow: hidden` view to reveal a field that is focused while its sheet slides in. */
+function preventSheetContainerScrolling(): void {
+	const style = document.createElement("style");
+	style.textContent = '[role="dialog"] [style*="overflow: hidden"] { overflow: clip !important }';
+	document.head.append(style);
 }
