@@ -28,13 +28,11 @@ test("an edit updates the saved detail of a trip that no screen shows", async ()
 test("saved trips survive a failed refetch and an offline relaunch 34 hours later", async () => {
 	const { trip, app } = await launchWithSavedTrip();
 	app.network.setMode("refuse");
-	await app
-		.getSession()
-		.queryClient.prefetchQuery({
-			queryKey: CALENDAR_KEY,
-			queryFn: () => app.getSession().api.listTrips({ query: {} }),
-			staleTime: 0,
-		});
+	await app.getSession().queryClient.prefetchQuery({
+		queryKey: CALENDAR_KEY,
+		queryFn: () => app.getSession().api.listTrips({ query: {} }),
+		staleTime: 0,
+	});
 	await expect.poll(app.getStoredText).toContain('"errorUpdateCount":1');
 	const { syncedAtMs } = app.getSession().connectivity.getState();
 	app.manager.stop();

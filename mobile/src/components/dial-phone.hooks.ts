@@ -6,14 +6,12 @@ import { showToast } from "./toast.component";
 export function useDialPhone(): (phone: string) => void {
 	const { device } = useServices();
 	return (phone) => {
-		device
-			.dialPhone(phone)
-			.catch(() =>
-				showToast({
-					title: "This device couldn’t make the call",
-					body: `Dial ${formatPhone(phone)} on a phone.`,
-					tone: "danger",
-				}),
-			);
+		device.dialPhone(phone).catch(() =>
+			showToast({
+				title: "This device couldn’t make the call",
+				body: `Dial ${formatPhone(phone)} on a phone.`,
+				tone: "danger",
+			}),
+		);
 	};
 }
