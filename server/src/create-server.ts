@@ -87,7 +87,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
 	});
 	registerConnectionDraining(app);
 
-	const database = createDatabase(settings.DATABASE_URL, app.log);
+	const database = createDatabase(settings.DATABASE_URL, app.log, limits);
 	const pushGateway = await options.createPushGateway?.({
 		tokensFor: createPushDeviceLoader(database.system, clock),
 	});

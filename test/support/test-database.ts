@@ -7,6 +7,9 @@ import { getMaintenanceUrl, replaceDatabaseName } from "../../dev/server/databas
 /** Names the migrated database that the global setup created. */
 export const TEMPLATE_VARIABLE = "CREWLARK_TEMPLATE_DATABASE";
 
+/** Several test servers run at once, and PostgreSQL allows 100 connections by default. */
+export const TEST_POOL_SIZES = { appPoolSize: 8, systemPoolSize: 6 };
+
 export type TestDatabase = Awaited<ReturnType<typeof createEmptyDatabase>>;
 
 export function runMaintenanceQuery(text: string) {

@@ -7,7 +7,7 @@ import { addBrowserSupport } from "../../dev/server/browser-support";
 import { MemoryPushGateway } from "../../dev/server/memory-push-gateway";
 import { createTestApi } from "./test-api";
 import { TestClock } from "./test-clock";
-import { createMigratedDatabase, type TestDatabase } from "./test-database";
+import { createMigratedDatabase, TEST_POOL_SIZES, type TestDatabase } from "./test-database";
 import { startTestMailbox, type TestMailbox } from "./test-mailbox";
 import { createTestUser, TEST_AUTH_SECRET, type TestUserOptions } from "./test-user";
 
@@ -48,7 +48,7 @@ export async function startTestServer({ now, limits, createPushGateway, template
 			settings: parseSettings(buildServerEnvironment(database, mailbox)),
 			clock,
 			createPushGateway: createPushGateway === null ? undefined : (createPushGateway ?? (() => pushGateway)),
-			limits: { sweepIntervalMs: 200, ...limits },
+			limits: { ...TEST_POOL_SIZES, sweepIntervalMs: 200, ...limits },
 			log: { level: "info", stream: { write: (line) => logLines.push(line) } },
 			configureApp: addBrowserSupport,
 		});

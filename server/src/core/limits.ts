@@ -12,6 +12,8 @@ export const DEFAULT_LIMITS = {
 	frameBytes: 32 * 1024,
 	/** A socket with more unsent data than this is terminated as a slow reader. */
 	socketBufferBytes: 1024 * 1024,
+	appPoolSize: 16,
+	systemPoolSize: 8,
 	sessionCheckIntervalMs: MINUTE_MS,
 	sweepIntervalMs: 5 * SECOND_MS,
 	pruneIntervalMs: 10 * MINUTE_MS,

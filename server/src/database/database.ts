@@ -3,6 +3,7 @@ import { HOUR_MS, SECOND_MS } from "@crewlark/domain/time/duration";
 import type { FastifyBaseLogger } from "fastify";
 import { CamelCasePlugin, Kysely, PostgresDialect, type RawBuilder, sql } from "kysely";
 import pg from "pg";
+import { DEFAULT_LIMITS } from "../core/limits";
 import { withPreparedStatements } from "./prepared-statements";
 import type { Tables } from "./tables";
 
@@ -12,8 +13,6 @@ export const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
 /** The default random_page_cost describes a spinning disk, and turns lookups of a few rows into bitmap scans. */
 export const CONNECTION_SETTINGS = { jit: "off", random_page_cost: "1.1" };
 
-const APP_POOL_SIZE = 16;
-const SYSTEM_POOL_SIZE = 8;
 const STATEMENT_TIMEOUT_MS = 30 * SECOND_MS;
 /** A new connection has no cached plans, and planning a list costs several times more than running it. */
 const IDLE_TIMEOUT_MS = HOUR_MS;
@@ -56,9 +55,9 @@ export function buildUserReadQuery(userId: string, query: RawBuilder<unknown>): 
 	return sql`select case when app.set_caller(${userId}) then (${query})::text end as json`;
 }
 
-export function createDatabase(databaseUrl: string, logger: ConnectionLogger): Database {
-	const appPool = createPool(databaseUrl, APP_ROLE, APP_POOL_SIZE, logger);
-	const systemPool = createPool(databaseUrl, SYSTEM_ROLE, SYSTEM_POOL_SIZE, logger);
+export function createDatabase(databaseUrl: string, logger: ConnectionLogger, limits = DEFAULT_LIMITS): Database {
+	const appPool = createPool(databaseUrl, APP_ROLE, limits.appPoolSize, logger);
+	const systemPool = createPool(databaseUrl, SYSTEM_ROLE, limits.systemPoolSize, logger);
 	const app = createKysely(appPool);
 	// CamelCasePlugin copies every node of a query, and a read is raw SQL with nothing to rename.
 	const appWithoutPlugins = app.withoutPlugins();
